@@ -1,0 +1,45 @@
+import type { DeviceFile } from './files';
+
+/** Translated text of the Android notification that keeps a recording running. */
+export interface RecordingNotification {
+  title: string;
+  stopLabel: string;
+}
+
+export interface RecordingProgress {
+  durationSec: number;
+  /** Input level from 0 to 1. */
+  level: number;
+}
+
+export interface RecordingListener {
+  onProgress(progress: RecordingProgress): void;
+  /** A call or another app took the microphone; the recording is paused and can be resumed. */
+  onInterruption(): void;
+  /** The user pressed Stop in the notification; the receiver calls `stop`. */
+  onStopRequest(): void;
+}
+
+export interface RecordedAudio {
+  /** In the cache directory; `files.storeFile` keeps it. */
+  file: DeviceFile;
+  durationSec: number;
+}
+
+export interface AudioRecording {
+  pause(): Promise<void>;
+  resume(): Promise<void>;
+  /** Resolves to null when nothing was captured. */
+  stop(): Promise<RecordedAudio | null>;
+}
+
+export interface AudioRecorderService {
+  /**
+   * Needs the `microphone` permission, and resolves to null when the microphone is unavailable.
+   * With `notification`, the recording continues in the background and with the screen locked.
+   */
+  start(
+    listener: RecordingListener,
+    notification?: RecordingNotification
+  ): Promise<AudioRecording | null>;
+}

@@ -1,0 +1,4 @@
+export interface LinkService {
+  /** Resolves to false when no installed app handles `url`. */
+  openUrl(url: string): Promise<boolean>;
+}

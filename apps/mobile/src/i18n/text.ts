@@ -1,0 +1,13 @@
+/** Counts Unicode code points, as the server does; `String.length` counts an emoji twice. */
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Removes case and accents, so that a search for "francais" matches "Français". */
+export function normalizeForSearch(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .trim();
+}

@@ -1,0 +1,17 @@
+import '../src/i18n';
+
+jest.mock('expo-image', () => {
+  const { Image } = jest.requireActual('react-native');
+  return { Image };
+});
+jest.mock('expo-linear-gradient', () => ({
+  LinearGradient: jest.requireActual('react-native').View,
+}));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest')
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default
+);

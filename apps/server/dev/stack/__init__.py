@@ -1,0 +1,1 @@
+"""Runs every server process on one machine, for development, tests and benchmarks."""

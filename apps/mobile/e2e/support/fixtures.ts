@@ -1,0 +1,46 @@
+import path from 'node:path';
+
+import { test as base, expect } from '@playwright/test';
+
+import { Backend } from './backend';
+import { Preview } from './preview';
+
+const SCREENSHOT_DIRECTORY =
+  process.env.SCREENSHOT_DIRECTORY ?? path.resolve(__dirname, '../../../../screenshots');
+const LONGEST_TRANSITION_MS = 450;
+
+export interface PreviewOptions {
+  language: string | undefined;
+}
+
+interface Fixtures {
+  backend: Backend;
+  app: Preview;
+  capture: (name: string) => Promise<void>;
+}
+
+export const test = base.extend<PreviewOptions & Fixtures>({
+  language: [undefined, { option: true }],
+
+  backend: async ({ request }, use) => {
+    const backend = new Backend(request);
+    await use(backend);
+    await backend.setFaults({});
+  },
+
+  app: async ({ page, backend, language }, use) => {
+    const uncaughtErrors: string[] = [];
+    page.on('pageerror', error => uncaughtErrors.push(error.stack ?? error.message));
+    await use(new Preview(page, backend, language));
+    expect(uncaughtErrors).toEqual([]);
+  },
+
+  capture: async ({ page }, use, testInfo) => {
+    const feature = path.basename(testInfo.file, '.shots.ts');
+    const directory = path.join(SCREENSHOT_DIRECTORY, testInfo.project.name);
+    await use(async name => {
+      await page.waitForTimeout(LONGEST_TRANSITION_MS);
+      await page.screenshot({ path: path.join(directory, `${feature}-${name}.png`) });
+    });
+  },
+});

@@ -1,0 +1,1 @@
+"""An HTTP server that speaks the AI providers' protocols and keeps the development mail inbox."""

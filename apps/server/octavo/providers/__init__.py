@@ -1,0 +1,1 @@
+"""One HTTP client per AI capability. This package imports no domain package."""

@@ -1,0 +1,125 @@
+"""A requests adapter with two additions that relaying a stream needs.
+
+- `read1` returns everything that has arrived. The standard method returns one HTTP chunk, which is
+  one token, and cannot tell its caller whether the next call would block.
+- Another thread can abort a request, also while it still waits for the response headers.
+"""
+
+import http.client
+import socket
+import threading
+from collections.abc import Iterator
+from contextlib import contextmanager, suppress
+from contextvars import ContextVar
+from typing import Any
+
+from requests.adapters import HTTPAdapter
+from urllib3 import HTTPConnectionPool, HTTPResponse, HTTPSConnectionPool
+from urllib3.connection import HTTPConnection, HTTPSConnection
+from urllib3.util.wait import wait_for_read
+
+CHUNK_TERMINATOR = b"\r\n"
+
+_active_signal: ContextVar["AbortSignal | None"] = ContextVar("abort_signal", default=None)
+# Guards `abort_signal` on every connection, so that a late abort cannot reach the next request.
+_ownership_lock = threading.Lock()
+
+
+class AbortSignal:
+    """Lets one thread interrupt the provider request of another."""
+
+    def __init__(self) -> None:
+        self._event = threading.Event()
+        self._connection: _Connection | None = None
+        self._socket: socket.socket | None = None
+
+    @property
+    def is_aborted(self) -> bool:
+        return self._event.is_set()
+
+    def wait(self, timeout_seconds: float) -> bool:
+        """Sleep for `timeout_seconds`; return True as soon as the signal is aborted."""
+        return self._event.wait(timeout_seconds)
+
+    def abort(self) -> None:
+        self._event.set()
+        with _ownership_lock:
+            if self._socket and self._connection and self._connection.abort_signal is self:
+                # shutdown() unblocks a stalled read; close() does not.
+                with suppress(OSError):
+                    self._socket.shutdown(socket.SHUT_RDWR)
+
+    @contextmanager
+    def activate(self) -> Iterator[None]:
+        """Apply the signal to the requests that this thread sends inside the block."""
+        token = _active_signal.set(self)
+        try:
+            yield
+        finally:
+            _active_signal.reset(token)
+
+    def attach_connection(self, connection: "_Connection") -> None:
+        with _ownership_lock:
+            self._connection, self._socket = connection, connection.sock
+        if self.is_aborted:
+            self.abort()
+
+
+class _CoalescingResponse(http.client.HTTPResponse):
+    def __init__(self, sock: socket.socket, *args: Any, **kwargs: Any) -> None:
+        super().__init__(sock, *args, **kwargs)
+        self._socket = sock
+
+    def read1(self, n: int = -1) -> bytes:
+        data = part = super().read1(n)
+        # A connection failure must not discard `data`; the next call reports it.
+        with suppress(http.client.HTTPException, OSError):
+            while part and len(data) < n and self._has_unread_data():
+                part = super().read1(n - len(data))
+                data += part
+        return data
+
+    def _has_unread_data(self) -> bool:
+        if self.isclosed():
+            return False
+        # The terminator of the last chunk is still unread, so peek() does not wait for a new chunk.
+        if self.chunked and len(self.fp.peek()) > len(CHUNK_TERMINATOR):
+            return True
+        # TLS delivers one record per read, so more can be waiting on the socket.
+        return wait_for_read(self._socket, timeout=0)
+
+
+class _Connection(HTTPConnection):
+    response_class = _CoalescingResponse
+    abort_signal: AbortSignal | None = None
+
+    def request(self, *args: Any, **kwargs: Any) -> None:
+        with _ownership_lock:
+            self.abort_signal = _active_signal.get()
+        super().request(*args, **kwargs)
+
+    def getresponse(self) -> HTTPResponse:  # type: ignore[override]  # As urllib3 declares it.
+        if self.abort_signal:
+            self.abort_signal.attach_connection(self)
+        return super().getresponse()
+
+
+class _TlsConnection(_Connection, HTTPSConnection):
+    pass
+
+
+class _ConnectionPool(HTTPConnectionPool):
+    ConnectionCls = _Connection
+
+
+class _TlsConnectionPool(HTTPSConnectionPool):
+    ConnectionCls = _TlsConnection
+
+
+class StreamingAdapter(HTTPAdapter):
+    def init_poolmanager(self, *args: Any, **kwargs: Any) -> None:
+        super().init_poolmanager(*args, **kwargs)
+        self.poolmanager.pool_classes_by_scheme = {
+            "http": _ConnectionPool,
+            "https": _TlsConnectionPool,
+        }

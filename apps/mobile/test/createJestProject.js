@@ -47,6 +47,8 @@ module.exports = function createJestProject(platform) {
     },
     transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
     moduleNameMapper: {
+      // remend exports only an `import` condition, which Jest does not resolve.
+      '^remend$': '<rootDir>/../../node_modules/remend/dist/index.js',
       '^react-native-gesture-handler/ReanimatedSwipeable$': `${gestureHandlerDirectory}/src/components/ReanimatedSwipeable`,
     },
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],

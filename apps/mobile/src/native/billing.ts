@@ -1,8 +1,11 @@
 import type { Canceled, DialogOutcome, Failed, Unsubscribe } from './results';
 
+/** The subscription product IDs, which are the same in both stores. */
+export const PLAN_IDS = { month: 'octavo.pro.monthly', year: 'octavo.pro.yearly' } as const;
+
 export interface Plan {
   id: string;
-  period: 'month' | 'year';
+  period: keyof typeof PLAN_IDS;
   /** Formatted by the store in the buyer's currency. */
   displayPrice: string;
   price: number;

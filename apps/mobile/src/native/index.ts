@@ -1,9 +1,10 @@
 export * from './audioFocus';
+export * from './billing';
+export * from './emitter';
 export * from './permissions';
 export * from './services';
 export type * from './audioPlayer';
 export type * from './audioRecorder';
-export type * from './billing';
 export type * from './clipboard';
 export type * from './config';
 export type * from './fetch';

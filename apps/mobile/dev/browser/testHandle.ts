@@ -1,0 +1,16 @@
+import type { Controls } from './controls';
+import type { DeviceLogEntry } from './deviceLog';
+
+/** What end-to-end tests reach through `window.octavoDev`. */
+export interface TestHandle {
+  updateControls(update: Partial<Controls>): void;
+  getDeviceLog(): DeviceLogEntry[];
+  /** Acts as the Stop button of the recording notification. */
+  stopFromNotification(): void;
+}
+
+declare global {
+  interface Window {
+    octavoDev: TestHandle;
+  }
+}

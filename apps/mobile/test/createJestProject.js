@@ -42,7 +42,11 @@ module.exports = function createJestProject(platform) {
     testMatch: ['**/*.test.{ts,tsx}'],
     resolver: 'react-native-worklets/jest/resolver',
     transform: {
-      '\\.(js|mjs|ts|tsx)$': ['babel-jest', { caller: { name: 'metro', platform } }],
+      // Without `engine`, Babel rewrites named capture groups, which breaks marked's composed patterns.
+      '\\.(js|mjs|ts|tsx)$': [
+        'babel-jest',
+        { caller: { name: 'metro', engine: 'hermes', platform } },
+      ],
       '\\.ttf$': require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js'),
     },
     transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],

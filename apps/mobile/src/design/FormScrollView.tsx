@@ -1,0 +1,61 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BottomBar } from './BottomBar';
+import { spacing } from './tokens';
+
+interface FormScrollViewProps {
+  /** Shown in a `BottomBar` that stays above the keyboard. */
+  footer?: ReactNode;
+  /** The height of the tab bar below the form, on tab screens. */
+  tabBarHeight?: number;
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+  testID?: string;
+}
+
+/** Scrolls a form with screen padding, and keeps the focused field above the keyboard. */
+export function FormScrollView({
+  footer,
+  tabBarHeight,
+  contentStyle,
+  children,
+  testID,
+}: FormScrollViewProps) {
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <>
+      <KeyboardAwareScrollView
+        testID={testID}
+        bottomOffset={footerHeight + spacing.xl}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        style={styles.scroll}
+        contentContainerStyle={[styles.content, contentStyle]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {footer && (
+        <KeyboardStickyView offset={{ opened: tabBarHeight ?? insets.bottom }}>
+          <BottomBar onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
+            {footer}
+          </BottomBar>
+        </KeyboardStickyView>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroll: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.lg,
+  },
+});

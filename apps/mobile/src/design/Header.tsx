@@ -1,0 +1,93 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { useTheme } from './theme';
+import { spacing } from './tokens';
+import { Touchable } from './Touchable';
+
+interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Shows the back button and a compact title. Without it the title is large, as on tab screens. */
+  onBack?: () => void;
+  /** Shown before the title: an avatar or the logo. */
+  leading?: ReactNode;
+  onTitlePress?: () => void;
+  hasBorder?: boolean;
+  /** The actions at the end of the header. */
+  children?: ReactNode;
+}
+
+export function Header({
+  title,
+  subtitle,
+  onBack,
+  leading,
+  onTitlePress,
+  hasBorder,
+  children,
+}: HeaderProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const largeVariant = leading ? 'heading' : 'title';
+  const identity = (
+    <>
+      {leading}
+      <View style={styles.titles}>
+        <Text
+          role="heading"
+          variant={onBack ? 'subheading' : largeVariant}
+          numberOfLines={subtitle ? 1 : 2}
+          maxFontSizeMultiplier={1.5}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+    </>
+  );
+  return (
+    <View
+      style={[
+        styles.header,
+        onBack ? styles.compact : styles.large,
+        hasBorder && { borderBottomWidth: 1, borderColor: colors.border },
+      ]}
+    >
+      {onBack && (
+        <IconButton
+          testID="header-back"
+          icon={ChevronLeft}
+          iconSize={26}
+          isDirectional
+          label={t('common.back')}
+          onPress={onBack}
+        />
+      )}
+      {onTitlePress ? (
+        <Touchable testID="header-title" style={styles.identity} onPress={onTitlePress}>
+          {identity}
+        </Touchable>
+      ) : (
+        <View style={styles.identity}>{identity}</View>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  large: { minHeight: 64, paddingStart: spacing.screen, paddingEnd: spacing.screen - 2 },
+  compact: { minHeight: 54, paddingStart: spacing.xs, paddingEnd: spacing.md },
+  identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  titles: { flexShrink: 1 },
+});

@@ -1,0 +1,93 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
+import { spacing } from './tokens';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export interface ListRowProps extends Omit<TouchableProps, 'children'> {
+  title: string;
+  subtitle?: string;
+  /** Limits the title and the subtitle, for rows that show users' text. */
+  numberOfLines?: number;
+  icon?: IconComponent;
+  /** Shown in place of `icon`: an avatar, a tinted icon or a thumbnail. */
+  leading?: ReactNode;
+  /** Muted text at the end of the row. */
+  value?: string;
+  hasChevron?: boolean;
+  /** Shown after the pressable area, so it may be a control of its own. */
+  trailing?: ReactNode;
+  isDestructive?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  numberOfLines,
+  icon,
+  leading,
+  value,
+  hasChevron,
+  trailing,
+  isDestructive,
+  style,
+  ...props
+}: ListRowProps) {
+  const content = (
+    <>
+      {leading}
+      {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'textMuted'} />}
+      <View style={styles.texts}>
+        <Text
+          font={leading || subtitle ? 'semibold' : 'regular'}
+          color={isDestructive ? 'danger' : 'text'}
+          numberOfLines={numberOfLines}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="secondary" color="textMuted" numberOfLines={numberOfLines}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text variant="secondary" color="textMuted" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {hasChevron && <Icon icon={ChevronRight} size={18} color="textMuted" isDirectional />}
+    </>
+  );
+  return (
+    <View style={[styles.row, style]}>
+      {props.onPress ? (
+        <Touchable style={styles.content} {...props}>
+          {content}
+        </Touchable>
+      ) : (
+        <View testID={props.testID} style={styles.content}>
+          {content}
+        </View>
+      )}
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 48,
+    paddingVertical: 10,
+  },
+  texts: { flex: 1 },
+  value: { maxWidth: '45%' },
+});

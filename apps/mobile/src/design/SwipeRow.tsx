@@ -1,0 +1,73 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { useTheme } from './theme';
+import { spacing } from './tokens';
+import { Touchable } from './Touchable';
+
+interface SwipeRowProps {
+  onDelete: () => void;
+  /** Spread the argument on the row's pressable: it offers Delete to screen readers. */
+  children: (accessibilityProps: AccessibilityProps) => ReactNode;
+  /** The revealed button gets `<testID>-delete`. */
+  testID?: string;
+}
+
+/** A row that reveals Delete when it is swiped towards the start side. */
+export function SwipeRow({ onDelete, children, testID = 'swipe-row' }: SwipeRowProps) {
+  const { t } = useTranslation();
+  const { colors, isRtl } = useTheme();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const label = t('common.delete');
+
+  function handleDeletePress() {
+    // A list may recycle this row for another item.
+    swipeableRef.current?.reset();
+    onDelete();
+  }
+
+  const renderDeleteButton = () => (
+    <Touchable
+      testID={`${testID}-delete`}
+      style={[styles.button, { backgroundColor: colors.dangerFill }]}
+      onPress={handleDeletePress}
+    >
+      <Icon icon={Trash} color="onMedia" />
+      <Text variant="caption" font="semibold" color="onMedia">
+        {label}
+      </Text>
+    </Touchable>
+  );
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      overshootLeft={false}
+      overshootRight={false}
+      renderLeftActions={isRtl ? renderDeleteButton : undefined}
+      renderRightActions={isRtl ? undefined : renderDeleteButton}
+    >
+      <View style={{ backgroundColor: colors.background }}>
+        {children({
+          accessibilityActions: [{ name: 'delete', label }],
+          onAccessibilityAction: onDelete,
+        })}
+      </View>
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minWidth: 80,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: spacing.md,
+  },
+});

@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { useTheme } from './theme';
+import { durationsMs, radii } from './tokens';
+import { Touchable } from './Touchable';
+
+const THUMB_TRAVEL = 20;
+
+interface SwitchProps {
+  /** The accessibility label. */
+  label: string;
+  value: boolean;
+  onValueChange: (value: boolean) => void;
+  isDisabled?: boolean;
+  testID?: string;
+}
+
+export function Switch({ label, value, onValueChange, ...props }: SwitchProps) {
+  const { colors, isRtl } = useTheme();
+  const offset = Number(value) * (isRtl ? -THUMB_TRAVEL : THUMB_TRAVEL);
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(offset, { duration: durationsMs.fast }) }],
+  }));
+  return (
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      style={styles.target}
+      onPress={() => onValueChange(!value)}
+      {...props}
+    >
+      <View style={[styles.track, { backgroundColor: value ? colors.accent : colors.track }]}>
+        <Animated.View style={[styles.thumb, { backgroundColor: colors.onMedia }, thumbStyle]} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { justifyContent: 'center' },
+  track: { width: 50, padding: 3, borderRadius: radii.full },
+  thumb: { width: 24, height: 24, borderRadius: radii.full },
+});

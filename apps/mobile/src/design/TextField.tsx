@@ -1,0 +1,104 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CharacterCounter } from './CharacterCounter';
+import { Icon, type IconComponent } from './Icon';
+import { Input, type InputProps } from './Input';
+import { Text } from './Text';
+import { useTheme } from './theme';
+import { MIN_TOUCH_SIZE, radii, spacing } from './tokens';
+
+export interface TextFieldProps extends InputProps {
+  label: string;
+  value: string;
+  /** Keeps `label` for screen readers only, and moves the counter inside the frame. */
+  isLabelHidden?: boolean;
+  /** Shows a counter. Longer text is not truncated: the form refuses it, so nothing is lost. */
+  maxCodePoints?: number;
+  error?: string | null;
+  icon?: IconComponent;
+  /** Shown inside the frame, below the text. */
+  footer?: ReactNode;
+}
+
+export function TextField({
+  label,
+  isLabelHidden = false,
+  maxCodePoints,
+  error,
+  icon,
+  footer,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}: TextFieldProps) {
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorderColor = isFocused ? colors.accent : colors.border;
+  const counter = maxCodePoints !== undefined && (
+    <CharacterCounter text={props.value} maxCodePoints={maxCodePoints} />
+  );
+  const innerCounter = isLabelHidden && counter;
+  return (
+    <View style={styles.field}>
+      {!isLabelHidden && (
+        <View style={styles.row}>
+          <Text variant="label" color="textMuted" style={styles.fill}>
+            {label}
+          </Text>
+          {counter}
+        </View>
+      )}
+      <View
+        style={[
+          styles.frame,
+          props.multiline && styles.multilineFrame,
+          {
+            backgroundColor: colors.surface,
+            borderColor: error ? colors.danger : validBorderColor,
+          },
+        ]}
+      >
+        <View style={styles.row}>
+          {icon && <Icon icon={icon} color="textMuted" />}
+          <Input
+            aria-label={label}
+            style={[styles.input, props.multiline && styles.multilineInput, style]}
+            onFocus={event => {
+              setIsFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={event => {
+              setIsFocused(false);
+              onBlur?.(event);
+            }}
+            {...props}
+          />
+        </View>
+        {(footer || innerCounter) && (
+          <View style={[styles.row, styles.footer]}>
+            <View style={[styles.row, styles.fill]}>{footer}</View>
+            {innerCounter}
+          </View>
+        )}
+      </View>
+      {error ? (
+        <Text role="alert" aria-live="polite" variant="secondary" color="danger">
+          {error}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  fill: { flex: 1 },
+  frame: { borderWidth: 1, borderRadius: radii.control, paddingHorizontal: spacing.lg },
+  multilineFrame: { borderRadius: radii.card },
+  input: { flex: 1, minHeight: 50 },
+  multilineInput: { minHeight: 100, maxHeight: 240, paddingTop: 14, paddingBottom: spacing.sm },
+  footer: { minHeight: MIN_TOUCH_SIZE, paddingBottom: spacing.md },
+});

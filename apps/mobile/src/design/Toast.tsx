@@ -1,0 +1,127 @@
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from './Button';
+import { Text } from './Text';
+import { useTheme } from './theme';
+import { durationsMs, radii, spacing } from './tokens';
+
+const DURATION_MS = 3000;
+const DURATION_WITH_ACTION_MS = 6000;
+/** Clears the tab bar and the chat composer. */
+const BOTTOM_OFFSET = 76;
+
+export interface ToastOptions {
+  message: string;
+  action?: { label: string; onPress: () => void };
+  /** Called when the toast times out or is replaced without its action having been pressed. */
+  onExpire?: () => void;
+}
+
+type ShowToast = (options: ToastOptions) => void;
+
+const ToastContext = createContext<ShowToast | null>(null);
+
+export function useToast(): ShowToast {
+  const showToast = useContext(ToastContext);
+  if (!showToast) {
+    throw new Error('useToast requires a ToastProvider ancestor');
+  }
+  return showToast;
+}
+
+export function ToastProvider({ children }: { children: ReactNode }) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const [toast, setToast] = useState<ToastOptions | null>(null);
+  const pendingOnExpire = useRef<ToastOptions['onExpire']>(undefined);
+
+  const replaceToast = useCallback((nextToast: ToastOptions | null) => {
+    const onExpire = pendingOnExpire.current;
+    pendingOnExpire.current = nextToast?.onExpire;
+    setToast(nextToast);
+    onExpire?.();
+  }, []);
+
+  useEffect(() => {
+    if (!toast) {
+      return;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(
+      () => replaceToast(null),
+      toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS
+    );
+    return () => clearTimeout(timer);
+  }, [toast, replaceToast]);
+
+  function handleActionPress() {
+    pendingOnExpire.current = undefined;
+    setToast(null);
+    toast?.action?.onPress();
+  }
+
+  return (
+    <ToastContext value={replaceToast}>
+      {children}
+      {toast && (
+        <KeyboardStickyView
+          style={[
+            styles.layer,
+            { bottom: insets.bottom + BOTTOM_OFFSET },
+            !toast.action && styles.inert,
+          ]}
+        >
+          <Animated.View entering={FadeIn.duration(durationsMs.normal)}>
+            <View
+              testID="toast"
+              style={[
+                styles.toast,
+                { backgroundColor: colors.surfaceRaised, borderColor: colors.track },
+              ]}
+            >
+              <Text variant="secondary" font="semibold" style={styles.message}>
+                {toast.message}
+              </Text>
+              {toast.action && (
+                <Button
+                  testID="toast-action"
+                  variant="text"
+                  size="small"
+                  label={toast.action.label}
+                  onPress={handleActionPress}
+                />
+              )}
+            </View>
+          </Animated.View>
+        </KeyboardStickyView>
+      )}
+    </ToastContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', start: spacing.lg, end: spacing.lg },
+  inert: { pointerEvents: 'none' },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderWidth: 1,
+    borderRadius: radii.control,
+    boxShadow: '0 6px 20px #00000033',
+  },
+  message: { flex: 1, paddingVertical: 14 },
+});

@@ -1,0 +1,9 @@
+"""The development entry point of the API: `gunicorn dev.wsgi:app`."""
+
+from dev.app import create_dev_app, create_dev_services
+from dev.settings import DevSettings
+from octavo.request_logging import configure_logging
+
+settings = DevSettings()
+configure_logging(settings)
+app = create_dev_app(settings, create_dev_services(settings))

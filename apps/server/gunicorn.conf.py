@@ -1,0 +1,12 @@
+"""Gunicorn settings. Override any of them with command-line options or GUNICORN_CMD_ARGS."""
+
+import os
+
+bind = f"127.0.0.1:{os.environ.get('PORT', '8000')}"
+worker_class = "gthread"
+# Each chat stream and each Socket.IO connection holds one thread.
+threads = 320
+# Longer than a proxy's idle timeout, so that the proxy never reuses a closing connection.
+keepalive = 75
+# After SIGTERM, running chat streams have this long to finish.
+graceful_timeout = 180

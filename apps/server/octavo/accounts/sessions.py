@@ -1,0 +1,48 @@
+"""Session tokens: signed JWTs that name a row, so that they can be revoked."""
+
+import uuid
+
+import jwt
+from sqlalchemy import delete
+
+from octavo.accounts.models import AuthSession, User
+from octavo.database import db
+from octavo.errors import ApiError, ErrorCode
+from octavo.signing import derive_key
+
+_ALGORITHM = "HS256"
+_KEY_PURPOSE = "session token"
+
+
+def _require_not_suspended(user: User) -> None:
+    if user.suspended_at is not None:
+        raise ApiError(ErrorCode.ACCOUNT_SUSPENDED)
+
+
+def create_session_token(user: User) -> str:
+    """Add a session to the open transaction and return its token."""
+    _require_not_suspended(user)
+    session = AuthSession(id=uuid.uuid4(), user_id=user.id)
+    db.session.add(session)
+    return jwt.encode({"jti": str(session.id)}, derive_key(_KEY_PURPOSE), _ALGORITHM)
+
+
+def find_session(token: str) -> AuthSession | None:
+    """Return the token's session with its user in one query, or None if the token is invalid."""
+    try:
+        claims = jwt.decode(token, derive_key(_KEY_PURPOSE), algorithms=[_ALGORITHM])
+    except (jwt.InvalidTokenError, UnicodeError):
+        return None
+    session = db.session.get(AuthSession, uuid.UUID(claims["jti"]))
+    if session is None or session.user.deletion_requested_at is not None:
+        return None
+    _require_not_suspended(session.user)
+    return session
+
+
+def revoke_session(session_id: uuid.UUID) -> None:
+    db.session.execute(delete(AuthSession).where(AuthSession.id == session_id))
+
+
+def revoke_all_sessions(user_id: uuid.UUID) -> None:
+    db.session.execute(delete(AuthSession).where(AuthSession.user_id == user_id))

@@ -1,0 +1,98 @@
+"""Charges and refunds daily quota. Callers begin with `increment_revision` and commit."""
+
+import uuid
+from datetime import UTC, date, datetime, time, timedelta
+
+from sqlalchemy import func, select, update
+from sqlalchemy.dialects.postgresql import insert
+
+from octavo.accounts.models import User
+from octavo.database import db, get_utc_now
+from octavo.errors import ApiError, ErrorCode
+from octavo.quota.limits import ATTEMPTS_PER_LIMIT_UNIT, get_daily_limit
+from octavo.quota.models import QuotaType, QuotaUsage
+from octavo.quota.schemas import QuotaCounter, QuotaCounters, QuotaSchema
+
+
+def _get_reset_time(day: date) -> datetime:
+    return datetime.combine(day + timedelta(days=1), time.min, UTC)
+
+
+def _check_quota_on(day: date, user: User, quota_type: QuotaType, amount: int) -> None:
+    limit = get_daily_limit(user, quota_type)
+    usage = db.session.get(QuotaUsage, (user.id, day, quota_type), populate_existing=True)
+    used, attempted = (usage.used, usage.attempted) if usage else (0, 0)
+    details = {
+        "quotaType": quota_type,
+        "used": used,
+        "limit": limit,
+        "amount": amount,
+        "resetsAt": _get_reset_time(day),
+    }
+    if used + amount > limit:
+        raise ApiError(ErrorCode.QUOTA_EXCEEDED, details=details)
+    if attempted + amount > limit * ATTEMPTS_PER_LIMIT_UNIT:
+        raise ApiError(ErrorCode.ATTEMPT_LIMIT_EXCEEDED, details=details)
+
+
+def check_quota(user: User, quota_type: QuotaType, amount: int = 1) -> None:
+    """Raise what `charge_quota` would raise, without charging: a check before expensive work."""
+    _check_quota_on(get_utc_now().date(), user, quota_type, amount)
+
+
+def charge_quota(user: User, quota_type: QuotaType, amount: int = 1) -> date:
+    """Charge today's quota in one statement and return the UTC date that a refund must name.
+
+    Raises 402 past the daily limit and 429 past the attempt cap.
+    """
+    today = get_utc_now().date()
+    limit = get_daily_limit(user, quota_type)
+    statement = (
+        insert(QuotaUsage)
+        .values(user_id=user.id, date=today, type=quota_type, used=amount, attempted=amount)
+        .on_conflict_do_update(
+            constraint=QuotaUsage.__table__.primary_key.name,
+            set_={"used": QuotaUsage.used + amount, "attempted": QuotaUsage.attempted + amount},
+            where=(QuotaUsage.used + amount <= limit)
+            & (QuotaUsage.attempted + amount <= limit * ATTEMPTS_PER_LIMIT_UNIT),
+        )
+        .returning(QuotaUsage.used)
+    )
+    # The statement's condition does not apply to the day's first charge, which is an insert.
+    if amount > limit or db.session.scalar(statement) is None:
+        # A refused upsert still locks the row, so this reads the counts that refused it.
+        _check_quota_on(today, user, quota_type, amount)
+    return today
+
+
+def refund_quota(user_id: uuid.UUID, quota_type: QuotaType, amount: int, charged_on: date) -> None:
+    """Return a charge. Call it in the transaction that makes the status terminal, so only once."""
+    db.session.execute(
+        update(QuotaUsage)
+        .where(
+            QuotaUsage.user_id == user_id,
+            QuotaUsage.date == charged_on,
+            QuotaUsage.type == quota_type,
+        )
+        .values(used=func.greatest(QuotaUsage.used - amount, 0)),
+        execution_options={"synchronize_session": False},
+    )
+
+
+def get_quota(user: User) -> QuotaSchema:
+    today = get_utc_now().date()
+    rows = db.session.execute(
+        select(QuotaUsage.type, QuotaUsage.used).where(
+            QuotaUsage.user_id == user.id, QuotaUsage.date == today
+        )
+    )
+    used_by_type = {quota_type: used for quota_type, used in rows}
+    counters = {
+        quota_type.value: QuotaCounter(
+            used=used_by_type.get(quota_type, 0), limit=get_daily_limit(user, quota_type)
+        )
+        for quota_type in QuotaType
+    }
+    return QuotaSchema(
+        resets_at=_get_reset_time(today), usage=QuotaCounters.model_validate(counters)
+    )

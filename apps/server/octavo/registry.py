@@ -1,0 +1,12 @@
+"""The modules that each domain contributes to the API and the workers."""
+
+from datetime import timedelta
+
+# Each module defines `blueprint`.
+ROUTE_MODULES = [
+    "octavo.health",
+]
+
+TASK_MODULES: list[str] = []
+
+PERIODIC_TASKS: dict[str, timedelta] = {}

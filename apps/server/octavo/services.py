@@ -1,0 +1,49 @@
+"""The dependencies that an entry point passes to `create_app`, and access to them."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from flask import Flask, current_app
+from redis import Redis
+
+from octavo.mail import Mailer
+from octavo.settings import Settings
+from octavo.storage import Storage
+
+REDIS_TIMEOUT_SECONDS = 2
+# Above the thread count of an API process, because the pool raises an error when it is exhausted.
+REDIS_MAX_CONNECTIONS = 1024
+
+
+@dataclass(frozen=True)
+class Services:
+    storage: Storage
+    mailer: Mailer
+
+
+def init_services(app: Flask, settings: Settings, services: Services) -> None:
+    app.extensions["settings"] = settings
+    app.extensions["services"] = services
+    app.extensions["redis"] = Redis.from_url(
+        settings.redis_url,
+        socket_timeout=REDIS_TIMEOUT_SECONDS,
+        socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
+        max_connections=REDIS_MAX_CONNECTIONS,
+    )
+
+
+def get_settings() -> Settings:
+    return current_app.extensions["settings"]
+
+
+def get_services() -> Services:
+    return current_app.extensions["services"]
+
+
+def get_redis() -> Redis:
+    return current_app.extensions["redis"]
+
+
+def build_user_redis_key(user_id: UUID, name: str) -> str:
+    """Return the Redis key for data of one user. Account deletion removes all such keys."""
+    return f"{get_settings().redis_key_prefix}users:{user_id}:{name}"

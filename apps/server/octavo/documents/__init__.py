@@ -1,0 +1,1 @@
+"""PDF upload, text extraction and page rendering."""

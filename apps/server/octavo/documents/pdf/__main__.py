@@ -1,0 +1,39 @@
+"""The PDF process: `extract PATH` prints a JSON array of page texts, `render PATH PAGE` a JPEG."""
+
+import json
+import resource
+import sys
+from pathlib import Path
+
+import pypdfium2
+from pypdfium2.raw import FPDF_ERR_PASSWORD, FPDF_ERR_SECURITY
+
+from octavo.documents.pdf.extraction import extract_pages
+from octavo.documents.pdf.limits import MAX_MEMORY_BYTES, ExitCode, PdfRejectedError
+from octavo.documents.pdf.rendering import render_page
+
+
+def open_document(path: Path) -> pypdfium2.PdfDocument:
+    try:
+        return pypdfium2.PdfDocument(path)
+    except pypdfium2.PdfiumError as error:
+        if error.err_code in (FPDF_ERR_PASSWORD, FPDF_ERR_SECURITY):
+            raise PdfRejectedError(ExitCode.PASSWORD_PROTECTED) from error
+        raise
+
+
+def run_command(command: str, path: Path, arguments: list[str]) -> bytes:
+    document = open_document(path)
+    if command == "render":
+        return render_page(document, int(arguments[0]))
+    return json.dumps(extract_pages(document, path), ensure_ascii=False).encode()
+
+
+if __name__ == "__main__":
+    # macOS rejects an address space limit.
+    if sys.platform == "linux":
+        resource.setrlimit(resource.RLIMIT_AS, (MAX_MEMORY_BYTES, MAX_MEMORY_BYTES))
+    try:
+        sys.stdout.buffer.write(run_command(sys.argv[1], Path(sys.argv[2]), sys.argv[3:]))
+    except PdfRejectedError as error:
+        sys.exit(error.exit_code)

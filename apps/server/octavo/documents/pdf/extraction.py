@@ -1,0 +1,30 @@
+"""Extracts the text of every page."""
+
+from contextlib import closing
+from pathlib import Path
+
+import pypdfium2
+
+from octavo.documents.pdf.cleanup import clean_pages
+from octavo.documents.pdf.limits import MAX_PAGE_COUNT, MAX_TEXT_LENGTH, ExitCode, PdfRejectedError
+from octavo.documents.pdf.reading_order import restore_reading_order
+from octavo.documents.pdf.text_page import TextPage
+from octavo.documents.pdf.unmapped_glyphs import UnmappedGlyphResolver
+
+
+def extract_pages(document: pypdfium2.PdfDocument, path: Path) -> list[str]:
+    """Return one string for each page. It is empty for a page without text."""
+    if len(document) > MAX_PAGE_COUNT:
+        raise PdfRejectedError(ExitCode.TOO_LONG)
+    glyph_resolver = UnmappedGlyphResolver(path)
+    raw_pages = []
+    text_length = 0
+    for page_index in range(len(document)):
+        with closing(document[page_index]) as page:
+            text_page = TextPage(page)
+            text_length += len(text_page.text)
+            if text_length > MAX_TEXT_LENGTH:
+                raise PdfRejectedError(ExitCode.TOO_LONG)
+            text = glyph_resolver.resolve_text(text_page, page_index)
+            raw_pages.append(restore_reading_order(text_page, text))
+    return clean_pages(raw_pages)

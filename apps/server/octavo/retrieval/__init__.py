@@ -1,0 +1,1 @@
+"""Passage indexes of documents and transcripts, and answers grounded in them."""

@@ -1,0 +1,1 @@
+"""One search over chats, documents, transcripts and media."""

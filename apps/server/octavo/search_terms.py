@@ -1,0 +1,83 @@
+"""The `search_terms` column, which makes a row searchable, and the queries that match it.
+
+Terms come from the shared tokenizer and not from a PostgreSQL text search configuration, which
+cannot segment Chinese, Japanese or Thai.
+"""
+
+from base64 import urlsafe_b64encode
+from collections import defaultdict
+from uuid import UUID
+
+from sqlalchemy import Index
+from sqlalchemy.dialects.postgresql import TSVECTOR
+from sqlalchemy.orm import Mapped, mapped_column
+
+from octavo.tokenization import fold_text, is_bigram_run, tokenize
+
+# PostgreSQL's limits for one tsvector. The token limit keeps the value under 1 MB.
+_MAX_POSITION = 16_383
+_MAX_POSITIONS_PER_TERM = 255
+_MAX_TOKEN_COUNT = 40_000
+
+
+class SearchableMixin:
+    search_terms: Mapped[str] = mapped_column(TSVECTOR, server_default="", deferred=True)
+
+
+def build_search_index(table_name: str) -> Index:
+    # Every search scans GIN's pending list, which holds the recent writes of all users. The
+    # minimum size bounds that scan and still batches the index updates.
+    return Index(
+        f"ix_{table_name}_search_terms",
+        "search_terms",
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": 64},
+    )
+
+
+def build_search_terms(user_id: UUID, *texts: str | None) -> str:
+    """Return the tsvector literal for `texts`, with positions for phrase queries."""
+    tokens = tokenize(fold_text("\n".join(text for text in texts if text)))
+    positions: defaultdict[str, list[str]] = defaultdict(list)
+    for position, token in enumerate(tokens[:_MAX_TOKEN_COUNT], start=1):
+        positions[token].append(str(min(position, _MAX_POSITION)))
+    prefix = _build_user_prefix(user_id)
+    return " ".join(
+        f"{_quote_term(prefix + token)}:{','.join(token_positions[:_MAX_POSITIONS_PER_TERM])}"
+        for token, token_positions in positions.items()
+    )
+
+
+def build_search_query(user_id: UUID, query: str) -> str:
+    """Return the tsquery literal for `query`, or an empty string if `query` has no token.
+
+    Each whitespace-separated part of `query` must occur as a phrase, and its last token may be
+    incomplete. No character of `query` acts as an operator.
+    """
+    prefix = _build_user_prefix(user_id)
+    phrases = (_build_phrase(prefix, part) for part in fold_text(query).split())
+    return " & ".join(f"({phrase})" for phrase in phrases if phrase)
+
+
+def _build_phrase(prefix: str, part: str) -> str:
+    tokens = tokenize(part)
+    if not tokens:
+        return ""
+    terms = [_quote_term(prefix + token) for token in tokens]
+    # A final bigram already covers the single character that ends its run.
+    if len(tokens) > 1 and len(tokens[-2]) == 2 and is_bigram_run(tokens[-2]):
+        return " <-> ".join(terms[:-1])
+    return " <-> ".join(terms) + ":*"
+
+
+def _build_user_prefix(user_id: UUID) -> str:
+    """Return the prefix that gives each user a separate key range in the GIN index.
+
+    It makes the cost of a search independent of other accounts. It is not access control: prefixes
+    can collide, so every query also filters on `user_id`.
+    """
+    return urlsafe_b64encode(user_id.bytes[-3:]).decode()
+
+
+def _quote_term(term: str) -> str:
+    return "'" + term.replace("\\", "\\\\").replace("'", "''") + "'"

@@ -1,0 +1,73 @@
+"""Text normalization and tokenization, shared by passage retrieval and search."""
+
+import unicodedata
+from functools import lru_cache
+
+import regex
+
+# Longer tokens are hashes or encoded data. Truncation keeps them within PostgreSQL's key limits.
+MAX_TOKEN_LENGTH = 40
+
+# Scripts that are indexed as character bigrams: those without spaces between words, and Hangul,
+# whose particles attach to the word.
+_BIGRAM_CHARACTER = (
+    r"[[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{Hangul}\p{Thai}\p{Lao}\p{Khmer}\p{Myanmar}]"
+    r"&&[\p{L}\p{M}\p{Nl}]]"
+)
+_WORD_CHARACTER = rf"[[\p{{L}}\p{{M}}\p{{N}}]--{_BIGRAM_CHARACTER}]"
+_BIGRAM_RUN = regex.compile(rf"{_BIGRAM_CHARACTER}+", regex.V1)
+_WORD = regex.compile(rf"{_WORD_CHARACTER}+", regex.V1)
+_TOKEN = regex.compile(rf"{_WORD_CHARACTER}+|{_BIGRAM_CHARACTER}+|[\p{{P}}\p{{S}}]", regex.V1)
+
+# Marks that users omit when they type. Indic, Thai and kana marks change the word, and stay.
+_OPTIONAL_MARK = regex.compile(
+    r"[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7\u0610-\u061a\u0640\u064b-\u065f\u0670"
+    r"\p{Variation_Selector}\p{Cf}]"
+)
+# Variants that have no Unicode decomposition.
+_CHARACTER_VARIANTS = str.maketrans("øłđıħىیکة‘’‚“”„", "oldihييكه'''\"\"\"")
+
+
+@lru_cache(maxsize=65_536)
+def fold_character(character: str) -> str:
+    """Return `character` without case and accents, as zero or more characters."""
+    if character.isdecimal():
+        return str(int(character))
+    decomposed = unicodedata.normalize("NFKD", character).casefold()
+    unaccented = _OPTIONAL_MARK.sub("", decomposed).translate(_CHARACTER_VARIANTS)
+    return unicodedata.normalize("NFC", unaccented)
+
+
+def fold_text(text: str) -> str:
+    """Return `text` without case and accents: `fold_character` applied to its NFC form."""
+    if text.isascii():
+        return text.lower()
+    return "".join(map(fold_character, unicodedata.normalize("NFC", text)))
+
+
+def is_word(token: str) -> bool:
+    """Return whether `token` is a word of a script with spaces, and not a bigram or a symbol."""
+    return _WORD.match(token) is not None
+
+
+def is_bigram_run(token: str) -> bool:
+    return _BIGRAM_RUN.match(token) is not None
+
+
+def tokenize(text: str) -> list[str]:
+    """Split `text` into words, bigrams and single symbols, in order.
+
+    A run of a script without spaces yields one token for each character: the bigram that starts
+    there, or the character alone at the end of the run.
+    """
+    tokens: list[str] = []
+    for token in _TOKEN.findall(text):
+        if token.isascii() or not is_bigram_run(token):
+            tokens.append(token[:MAX_TOKEN_LENGTH])
+        else:
+            tokens.extend(token[index : index + 2] for index in range(len(token)))
+    return tokens
+
+
+def count_bigram_characters(text: str) -> int:
+    return 0 if text.isascii() else sum(map(len, _BIGRAM_RUN.findall(text)))

@@ -1,0 +1,101 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing, useTheme } from '../../design';
+import type { BlockNode, ListItemNode } from '../nodes';
+import { CodeBlock } from './CodeBlock';
+import { DirectionalView } from './DirectionalView';
+import { DisplayFormula } from './Formula';
+import { ListMarker } from './ListMarker';
+import { Table } from './Table';
+import { TextBlock } from './TextBlock';
+
+interface BlockPosition {
+  /** The number of lists around the block. */
+  listDepth?: number;
+  hasCursor: boolean;
+}
+
+interface ListItemProps extends BlockPosition {
+  item: ListItemNode;
+  /** `null` in a bullet list. */
+  number: number | null;
+}
+
+const ListItem = memo(function ListItem({ item, number, listDepth = 0, hasCursor }: ListItemProps) {
+  return (
+    <View role="listitem" style={styles.listItem}>
+      <ListMarker number={number} isChecked={item.isChecked} listDepth={listDepth} />
+      <View style={styles.nestedBlocks}>
+        <BlockList blocks={item.children} listDepth={listDepth + 1} hasCursor={hasCursor} />
+      </View>
+    </View>
+  );
+});
+
+const Block = memo(function Block({
+  block,
+  listDepth,
+  hasCursor,
+}: BlockPosition & { block: BlockNode }) {
+  const { colors } = useTheme();
+  switch (block.type) {
+    case 'text':
+      return <TextBlock block={block} hasCursor={hasCursor} />;
+    case 'codeBlock':
+      return <CodeBlock block={block} />;
+    case 'math':
+      return <DisplayFormula node={block} />;
+    case 'table':
+      return <Table block={block} />;
+    case 'rule':
+      return <View role="separator" style={[styles.rule, { backgroundColor: colors.border }]} />;
+    case 'quote':
+      return (
+        <DirectionalView block={block} style={styles.quote}>
+          <View style={[styles.quoteBar, { backgroundColor: colors.track }]} />
+          <View style={styles.nestedBlocks}>
+            <BlockList blocks={block.children} listDepth={listDepth} hasCursor={hasCursor} />
+          </View>
+        </DirectionalView>
+      );
+    case 'list':
+      return (
+        <DirectionalView block={block} role="list" style={styles.list}>
+          {block.items.map((item, index) => (
+            <ListItem
+              key={index}
+              item={item}
+              number={block.startNumber === null ? null : block.startNumber + index}
+              listDepth={listDepth}
+              hasCursor={hasCursor && index === block.items.length - 1}
+            />
+          ))}
+        </DirectionalView>
+      );
+  }
+});
+
+export function BlockList({
+  blocks,
+  listDepth,
+  hasCursor,
+}: BlockPosition & { blocks: BlockNode[] }) {
+  return blocks.map((block, index) => (
+    <Block
+      key={index}
+      block={block}
+      listDepth={listDepth}
+      hasCursor={hasCursor && index === blocks.length - 1}
+    />
+  ));
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.sm },
+  listItem: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
+  nestedBlocks: { flex: 1, gap: spacing.sm },
+  quote: { flexDirection: 'row', gap: spacing.md },
+  quoteBar: { width: 3, borderRadius: radii.full },
+  rule: { height: 1, marginVertical: spacing.sm },
+});

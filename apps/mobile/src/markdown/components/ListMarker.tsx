@@ -1,0 +1,55 @@
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, Text, typography } from '../../design';
+
+const BULLETS = ['•', '◦', '▪'];
+
+interface ListMarkerProps {
+  number: number | null;
+  isChecked: boolean | null;
+  listDepth: number;
+}
+
+function TaskMarker({ isChecked }: { isChecked: boolean }) {
+  const { t } = useTranslation();
+  return (
+    <View
+      accessible
+      role="checkbox"
+      aria-checked={isChecked}
+      aria-disabled
+      aria-label={t('common.done')}
+      style={styles.task}
+    >
+      <Icon
+        icon={isChecked ? SquareCheck : Square}
+        size={18}
+        color={isChecked ? 'accent' : 'textMuted'}
+      />
+    </View>
+  );
+}
+
+export function ListMarker({ number, isChecked, listDepth }: ListMarkerProps) {
+  if (isChecked !== null) return <TaskMarker isChecked={isChecked} />;
+  const marker = number === null ? BULLETS[listDepth % BULLETS.length] : `${number}.`;
+  return (
+    <Text
+      aria-hidden={number === null}
+      color="textMuted"
+      isCentered
+      isTabular
+      style={styles.marker}
+    >
+      {marker}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  marker: { minWidth: 20 },
+  task: { width: 22, height: typography.body.lineHeight, justifyContent: 'center' },
+});

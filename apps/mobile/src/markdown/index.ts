@@ -1,0 +1,6 @@
+export type { CitationRenderer } from './components/MarkdownContext';
+export { Markdown } from './components/Markdown';
+export { useCopyText } from './components/useCopyText';
+export type { Citation, CitationNode } from './nodes';
+export { convertToPlainText, createPreviewText } from './plainText';
+export { detectTextDirection } from './textDirection';

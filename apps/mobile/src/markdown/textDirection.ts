@@ -1,0 +1,18 @@
+import type { BlockNode } from './nodes';
+import { getBlockText } from './plainText';
+
+export type TextDirection = 'ltr' | 'rtl';
+
+const LETTER_PATTERN = /\p{L}/u;
+const RTL_LETTER_PATTERN = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
+
+/** Applies Unicode's first-strong rule. Returns `undefined` when `text` has no letter. */
+export function detectTextDirection(text: string): TextDirection | undefined {
+  const firstLetter = LETTER_PATTERN.exec(text)?.[0];
+  if (firstLetter === undefined) return undefined;
+  return RTL_LETTER_PATTERN.test(firstLetter) ? 'rtl' : 'ltr';
+}
+
+export function detectBlockDirection(block: BlockNode): TextDirection | undefined {
+  return detectTextDirection(getBlockText(block, { isProseOnly: true }));
+}

@@ -35,26 +35,26 @@ def build_search_index(table_name: str) -> Index:
     )
 
 
-def build_search_terms(user_id: UUID, *texts: str | None) -> str:
-    """Return the tsvector literal for `texts`, with positions for phrase queries."""
+def build_search_terms(scope_id: UUID, *texts: str | None) -> str:
+    """Return the tsvector literal for `texts`, with positions. `scope_id` is the owner's ID."""
     tokens = tokenize(fold_text("\n".join(text for text in texts if text)))
     positions: defaultdict[str, list[str]] = defaultdict(list)
     for position, token in enumerate(tokens[:_MAX_TOKEN_COUNT], start=1):
         positions[token].append(str(min(position, _MAX_POSITION)))
-    prefix = _build_user_prefix(user_id)
+    prefix = _build_scope_prefix(scope_id)
     return " ".join(
         f"{_quote_term(prefix + token)}:{','.join(token_positions[:_MAX_POSITIONS_PER_TERM])}"
         for token, token_positions in positions.items()
     )
 
 
-def build_search_query(user_id: UUID, query: str) -> str:
+def build_search_query(scope_id: UUID, query: str) -> str:
     """Return the tsquery literal for `query`, or an empty string if `query` has no token.
 
     Each whitespace-separated part of `query` must occur as a phrase, and its last token may be
     incomplete. No character of `query` acts as an operator.
     """
-    prefix = _build_user_prefix(user_id)
+    prefix = _build_scope_prefix(scope_id)
     phrases = (_build_phrase(prefix, part) for part in fold_text(query).split())
     return " & ".join(f"({phrase})" for phrase in phrases if phrase)
 
@@ -70,13 +70,13 @@ def _build_phrase(prefix: str, part: str) -> str:
     return " <-> ".join(terms) + ":*"
 
 
-def _build_user_prefix(user_id: UUID) -> str:
-    """Return the prefix that gives each user a separate key range in the GIN index.
+def _build_scope_prefix(scope_id: UUID) -> str:
+    """Return the prefix that gives each scope a separate key range in the GIN index.
 
     It makes the cost of a search independent of other accounts. It is not access control: prefixes
     can collide, so every query also filters on `user_id`.
     """
-    return urlsafe_b64encode(user_id.bytes[-3:]).decode()
+    return urlsafe_b64encode(scope_id.bytes[-3:]).decode()
 
 
 def _quote_term(term: str) -> str:

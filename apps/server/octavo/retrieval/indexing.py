@@ -11,7 +11,7 @@ from octavo.database import db
 from octavo.errors import ApiError, ErrorCode
 from octavo.retrieval.bm25 import build_postings
 from octavo.retrieval.models import SourceIndex
-from octavo.retrieval.sources import Chunk, Source
+from octavo.retrieval.sources import Chunk, Source, build_search_scope
 from octavo.retrieval.terms import TermAnalyzer, detect_language, split_words
 from octavo.search_terms import build_search_terms
 
@@ -46,8 +46,10 @@ def build_index(source: Source, chunks: Sequence[Chunk]) -> BuiltIndex:
     sample = chunks[:: max(1, len(chunks) // _LANGUAGE_SAMPLE_CHUNK_COUNT)]
     language = detect_language(chain.from_iterable(split_words(chunk.text) for chunk in sample))
     analyzer = TermAnalyzer(language)
-    postings = build_postings([analyzer.get_index_terms(split_words(c.text)) for c in chunks])
-    search_terms = [build_search_terms(source.user_id, chunk.text) for chunk in chunks]
+    chunk_terms = [analyzer.get_index_terms(split_words(chunk.text)) for chunk in chunks]
+    postings = build_postings(chunk_terms, [chunk.location for chunk in chunks])
+    scope_id = build_search_scope(source.user_id, source.kind)
+    search_terms = [build_search_terms(scope_id, chunk.text) for chunk in chunks]
     return BuiltIndex(source, language, chunks, search_terms, postings)
 
 

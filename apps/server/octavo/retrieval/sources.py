@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from enum import StrEnum
-from uuid import UUID
+from uuid import UUID, uuid5
 
 
 class SourceKind(StrEnum):
@@ -35,3 +35,8 @@ class Chunk:
     text: str
     # For a transcript: the offset in `text` and the start time in seconds of each segment.
     segment_starts: tuple[tuple[int, float], ...] = ()
+
+
+def build_search_scope(user_id: UUID, kind: SourceKind) -> UUID:
+    """Documents and transcripts share a table but are searched apart, so each has its own scope."""
+    return uuid5(user_id, kind)

@@ -4,7 +4,9 @@ from datetime import timedelta
 
 # Each module defines `blueprint`.
 ROUTE_MODULES = [
+    "octavo.documents.routes",
     "octavo.health",
+    "octavo.search.routes",
 ]
 
 TASK_MODULES: list[str] = []

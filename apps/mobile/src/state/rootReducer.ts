@@ -1,0 +1,40 @@
+import { combineSlices, createAction, isAnyOf, type Reducer } from '@reduxjs/toolkit';
+
+import { api } from '../api';
+import { accountSlice } from './accountSlice';
+import { connectivitySlice } from './connectivitySlice';
+import { entityReducers } from './entities';
+import { preferencesSlice } from './preferencesSlice';
+import { promptsSlice } from './promptsSlice';
+import { recorderSlice } from './recorderSlice';
+import { recordingsSlice } from './recordingsSlice';
+import { sessionEnded, sessionSlice, sessionStarted } from './sessionSlice';
+import { syncSlice } from './syncSlice';
+
+const combinedReducer = combineSlices(
+  api,
+  accountSlice,
+  connectivitySlice,
+  entityReducers,
+  preferencesSlice,
+  promptsSlice,
+  recorderSlice,
+  recordingsSlice,
+  sessionSlice,
+  syncSlice
+  // Feature slices
+);
+
+export type RootState = ReturnType<typeof combinedReducer>;
+
+/** Replaces whole slices with their persisted values. */
+export const slicesRestored = createAction<Record<string, unknown>>('persistence/slicesRestored');
+
+export const rootReducer: Reducer<RootState> = (state, action) => {
+  if (state && isAnyOf(sessionStarted, sessionEnded)(action)) {
+    const { api: requests, connectivity, preferences } = state;
+    return combinedReducer({ api: requests, connectivity, preferences }, action);
+  }
+  if (state && slicesRestored.match(action)) return { ...state, ...action.payload };
+  return combinedReducer(state, action);
+};

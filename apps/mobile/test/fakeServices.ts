@@ -89,7 +89,7 @@ function createFakeScreenRecorder() {
     stop: async () => events.emit('ended'),
     isCapturing: async () => false,
     subscribe: events.subscribe,
-    getClip: async () => ({ file, thumbnail: null, durationSec: 10 }),
+    getClip: async () => ({ file, thumbnail: null, durationSec: 10, hasAudio: true }),
     discardClip: async () => {},
   });
   return { ...service, emit: events.emit };

@@ -1,7 +1,7 @@
 import { createEmitter } from '../../src/native';
 
 /** Stands in for the Stop button of the system's recording notification. */
-export const notificationStops = createEmitter<void>();
+export const notificationStops = createEmitter();
 
 export interface MediaRecording {
   pause(): void;

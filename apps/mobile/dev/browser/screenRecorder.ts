@@ -38,9 +38,15 @@ export function createBrowserScreenRecorder(): ScreenRecorderService {
     if (!finishedRecording) return;
     recording = null;
     const file = createDeviceFile(await finishedRecording.stop(), 'recording.mp4');
+    const hasAudio = microphone !== null;
     closeSources();
     const thumbnail = await createThumbnail(file);
-    clip = thumbnail && { file, thumbnail, durationSec: finishedRecording.getDurationSec() };
+    clip = thumbnail && {
+      file,
+      thumbnail,
+      hasAudio,
+      durationSec: finishedRecording.getDurationSec(),
+    };
     events.emit('ended');
   }
 

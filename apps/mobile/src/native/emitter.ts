@@ -5,7 +5,7 @@ export interface Emitter<Event> {
   subscribe(listener: (event: Event) => void): Unsubscribe;
 }
 
-export function createEmitter<Event>(): Emitter<Event> {
+export function createEmitter<Event = void>(): Emitter<Event> {
   const listeners = new Set<(event: Event) => void>();
   return {
     emit: event => listeners.forEach(listener => listener(event)),

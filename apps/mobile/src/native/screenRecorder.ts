@@ -14,6 +14,7 @@ export interface ScreenClip {
   file: DeviceFile;
   thumbnail: DeviceFile | null;
   durationSec: number;
+  hasAudio: boolean;
 }
 
 /** Records the whole screen, other apps included. */

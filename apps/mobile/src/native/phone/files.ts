@@ -1,0 +1,109 @@
+import * as fileSystem from '@dr.pogodin/react-native-fs';
+import { errorCodes, saveDocuments } from '@react-native-documents/picker';
+import { fromByteArray } from 'base64-js';
+import { Image } from 'expo-image';
+
+import type { DeviceFile, FileDescription, FileService, WriteResult } from '../files';
+import { classifyDialogError } from './errors';
+import {
+  classifyWriteFailure,
+  createCachePath,
+  deletePath,
+  describeFile,
+  toFilePath,
+  toFileUri,
+} from './fileSystem';
+
+// On Android, res/xml/share_download_paths.xml makes this directory shareable.
+const STORAGE_DIRECTORY = `${fileSystem.DocumentDirectoryPath}/stored`;
+
+async function writeCacheFile(
+  description: FileDescription,
+  write: (path: string) => Promise<void>
+): Promise<WriteResult<DeviceFile>> {
+  try {
+    const path = await createCachePath(description.name);
+    await write(path);
+    return { status: 'written', file: await describeFile(toFileUri(path), description) };
+  } catch {
+    return classifyWriteFailure();
+  }
+}
+
+async function emptyDirectory(directory: string): Promise<void> {
+  const entries = await fileSystem.readDir(directory);
+  // The system keeps some entries of its own in these directories and refuses to delete them.
+  await Promise.allSettled(entries.map(entry => fileSystem.unlink(entry.path)));
+}
+
+export const files: FileService = {
+  async storeFile({ uri, ...metadata }, path) {
+    const destination = `${STORAGE_DIRECTORY}/${path}`;
+    try {
+      await fileSystem.mkdir(destination.slice(0, destination.lastIndexOf('/')), {
+        NSURLIsExcludedFromBackupKey: true,
+      });
+      await fileSystem.moveFile(toFilePath(uri), destination);
+      return { status: 'written', file: { ...metadata, path } };
+    } catch {
+      // Between volumes a move is a copy, which leaves a partial file when it fails.
+      await deletePath(destination);
+      return classifyWriteFailure(metadata.sizeBytes);
+    }
+  },
+
+  resolveFile: ({ path, ...metadata }) => ({
+    ...metadata,
+    uri: toFileUri(`${STORAGE_DIRECTORY}/${path}`),
+  }),
+
+  deleteFile: ({ path }) => deletePath(`${STORAGE_DIRECTORY}/${path}`),
+
+  downloadFile: (url, description, headers) =>
+    writeCacheFile(description, async path => {
+      const download = fileSystem.downloadFile({ fromUrl: url, toFile: path, headers });
+      const { statusCode } = await download.promise;
+      if (statusCode !== 200) throw new Error(`statusCode must be 200, got ${statusCode}`);
+    }),
+
+  writeFile: (content, description) =>
+    writeCacheFile(description, path =>
+      typeof content === 'string'
+        ? fileSystem.writeFile(path, content, 'utf8')
+        : fileSystem.writeFile(path, fromByteArray(new Uint8Array(content)), 'base64')
+    ),
+
+  async exportFile({ uri, name, mimeType }) {
+    try {
+      const [result] = await saveDocuments({
+        sourceUris: [uri],
+        fileName: name,
+        mimeType,
+        copy: true,
+      });
+      return result.error ? 'failed' : 'completed';
+    } catch (error) {
+      return classifyDialogError(error, errorCodes.OPERATION_CANCELED).status;
+    }
+  },
+
+  async appendToFormData(formData, fieldName, { uri, name, mimeType }) {
+    // React Native streams a part with a `uri` from disk; the DOM type of FormData lacks that form.
+    formData.append(fieldName, { uri, name, type: mimeType } as unknown as Blob);
+  },
+
+  async clear() {
+    await Promise.all([
+      deletePath(STORAGE_DIRECTORY),
+      Image.clearMemoryCache(),
+      Image.clearDiskCache(),
+    ]);
+    const cacheDirectories = [
+      fileSystem.CachesDirectoryPath,
+      fileSystem.TemporaryDirectoryPath,
+      fileSystem.ExternalCachesDirectoryPath,
+    ];
+    // ExternalCachesDirectoryPath is unset on iOS, and on Android without external storage.
+    await Promise.all(cacheDirectories.filter(Boolean).map(emptyDirectory));
+  },
+};

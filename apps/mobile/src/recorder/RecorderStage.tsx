@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, Text } from '../design';
+
+interface RecorderStageProps {
+  graphic: ReactNode;
+  title: string;
+  hint?: string;
+  children?: ReactNode;
+  testID: string;
+}
+
+/** The layout that every recorder state shares. */
+export function RecorderStage({ graphic, title, hint, children, testID }: RecorderStageProps) {
+  return (
+    <View testID={testID} style={styles.stage}>
+      {graphic}
+      <View style={styles.caption}>
+        <Text variant="heading" role="heading" aria-live="polite" isCentered>
+          {title}
+        </Text>
+        {hint && (
+          <Text variant="secondary" color="textMuted" isCentered>
+            {hint}
+          </Text>
+        )}
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xl },
+  // The minimum height keeps the dial in place from one state to the next.
+  caption: { minHeight: 88, maxWidth: 280, alignItems: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,27 @@
+import { useState } from 'react';
+
+import { usePermission } from '../device';
+
+export interface MicrophoneToggle {
+  isEnabled: boolean;
+  /** The user wants the microphone, but its permission was refused. */
+  isPermissionMissing: boolean;
+  setEnabled(isEnabled: boolean): void;
+  /** Resolves to false when the toggle is on and the permission is refused. */
+  ensureAccess(): Promise<boolean>;
+}
+
+export function useMicrophoneToggle(): MicrophoneToggle {
+  const permission = usePermission('microphone');
+  const [isRequested, setIsRequested] = useState(true);
+  const isEnabled = isRequested && !permission.isRefused;
+  return {
+    isEnabled,
+    isPermissionMissing: isRequested && permission.isRefused,
+    setEnabled(nextIsEnabled) {
+      setIsRequested(nextIsEnabled);
+      if (nextIsEnabled) void permission.request();
+    },
+    ensureAccess: async () => !isEnabled || permission.request(),
+  };
+}

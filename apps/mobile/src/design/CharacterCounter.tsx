@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { countCodePoints, useFormatters } from '../i18n';
 import { Text } from './Text';
 
 interface CharacterCounterProps {
@@ -8,11 +7,9 @@ interface CharacterCounterProps {
 }
 
 export function CharacterCounter({ text, maxCodePoints }: CharacterCounterProps) {
-  const { i18n } = useTranslation();
-  const length = [...text].length;
-  const counter = [length, maxCodePoints]
-    .map(count => count.toLocaleString(i18n.language))
-    .join(' / ');
+  const { formatNumber } = useFormatters();
+  const length = countCodePoints(text);
+  const counter = [length, maxCodePoints].map(formatNumber).join(' / ');
   return (
     <Text variant="caption" color={length > maxCodePoints ? 'danger' : 'textMuted'} isTabular>
       {counter}

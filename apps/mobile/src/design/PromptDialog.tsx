@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { countCodePoints } from '../i18n';
 import { Dialog, type DialogProps } from './Dialog';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -38,7 +39,7 @@ export function PromptDialog({
   const trimmedText = text.trim();
   const isValid =
     trimmedText !== '' &&
-    [...trimmedText].length <= (maxCodePoints ?? Infinity) &&
+    countCodePoints(trimmedText) <= (maxCodePoints ?? Infinity) &&
     validate(trimmedText);
 
   function handleSubmit() {

@@ -20,6 +20,7 @@ export { Header } from './Header';
 export { Icon, type IconComponent } from './Icon';
 export { IconButton } from './IconButton';
 export { Input } from './Input';
+export { joinDetails } from './joinDetails';
 export { LeftToRightRow } from './LeftToRightRow';
 export { ListRow } from './ListRow';
 export { Logo } from './Logo';

@@ -1,0 +1,1 @@
+"""Deterministic artwork, video, music and transcripts that depend on the request."""

@@ -1,0 +1,1 @@
+"""Audio decoding, encoding and analysis, shared by songs, transcripts and dictation."""

@@ -1,0 +1,103 @@
+"""Stores generated files and builds their rows, which the caller adds to a transaction."""
+
+from io import BytesIO
+from pathlib import Path
+from uuid import UUID
+
+import numpy as np
+from PIL import Image
+
+from octavo.audio.decoding import MUSIC_FORMAT, decode_audio
+from octavo.audio.encoding import MUSIC_MP3, encode_audio
+from octavo.audio.levels import compute_waveform, measure_levels
+from octavo.database import db
+from octavo.errors import ApiError, ErrorCode
+from octavo.jobs.inputs import AspectRatio, ImageInput, MusicInput, VideoInput
+from octavo.media.images import crop_to_ratio, encode_jpeg, encode_thumbnail
+from octavo.media.models import MediaItem, MediaType
+from octavo.media.songwriting import SongText
+from octavo.media.thumbhash import encode_thumbhash
+from octavo.media.videos import decode_video
+from octavo.providers.music import MAX_SONG_DURATION_SEC
+from octavo.search_terms import build_search_terms
+from octavo.services import get_services
+from octavo.storage import build_row_prefix
+
+
+def build_image_item(
+    user_id: UUID, media_id: UUID, image_input: ImageInput, image: Image.Image
+) -> MediaItem:
+    image = crop_to_ratio(image, *map(int, image_input.aspect_ratio.split(":")))
+    item = MediaItem(
+        user_id=user_id,
+        id=media_id,
+        type=MediaType.IMAGE,
+        mime_type="image/jpeg",
+        prompt=image_input.prompt,
+        aspect_ratio=image_input.aspect_ratio,
+        style=image_input.style,
+    )
+    item.file_key = _store_file(item, "image.jpg", encode_jpeg(image), item.mime_type)
+    _attach_preview(item, image)
+    return item
+
+
+def build_video_item(
+    user_id: UUID, media_id: UUID, video_input: VideoInput, path: Path
+) -> MediaItem:
+    video = decode_video(path)
+    item = MediaItem(
+        user_id=user_id,
+        id=media_id,
+        type=MediaType.VIDEO,
+        mime_type="video/mp4",
+        prompt=video_input.prompt,
+        aspect_ratio=AspectRatio(video_input.aspect_ratio),
+        duration_sec=round(video.duration_sec, 2),
+    )
+    item.file_key = _store_file(item, "video.mp4", path.read_bytes(), item.mime_type)
+    _attach_preview(item, video.poster)
+    return item
+
+
+def build_song_item(
+    user_id: UUID, media_id: UUID, music_input: MusicInput, song_text: SongText, path: Path
+) -> MediaItem:
+    blocks = list(decode_audio(path, MUSIC_FORMAT, MAX_SONG_DURATION_SEC))
+    if not blocks:
+        raise ApiError(ErrorCode.CORRUPT_FILE)
+    levels = np.concatenate([measure_levels(block, MUSIC_FORMAT) for block in blocks])
+    item = MediaItem(
+        user_id=user_id,
+        id=media_id,
+        type=MediaType.SONG,
+        mime_type=MUSIC_MP3.mime_type,
+        prompt=music_input.prompt,
+        title=song_text.title,
+        lyrics=song_text.lyrics,
+        genre=music_input.genre,
+        duration_sec=round(sum(map(len, blocks)) / MUSIC_FORMAT.rate_hz, 2),
+        waveform=compute_waveform(levels),
+    )
+    mp3_file = BytesIO()
+    encode_audio(blocks, MUSIC_FORMAT, MUSIC_MP3, mp3_file)
+    item.file_key = _store_file(item, "song.mp3", mp3_file.getvalue(), item.mime_type)
+    return item
+
+
+def add_media_item(item: MediaItem, revision: int) -> None:
+    item.revision = revision
+    item.search_terms = build_search_terms(item.user_id, item.title, item.prompt, item.lyrics)
+    db.session.add(item)
+
+
+def _attach_preview(item: MediaItem, image: Image.Image) -> None:
+    item.width, item.height = image.size
+    item.thumbhash = encode_thumbhash(image)
+    item.thumbnail_key = _store_file(item, "thumbnail.webp", encode_thumbnail(image), "image/webp")
+
+
+def _store_file(item: MediaItem, file_name: str, content: bytes, content_type: str) -> str:
+    key = build_row_prefix(item.user_id, MediaItem.__tablename__, item.id) + file_name
+    get_services().storage.upload_stream(key, BytesIO(content), content_type)
+    return key

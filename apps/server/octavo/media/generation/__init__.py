@@ -1,0 +1,1 @@
+"""The job handlers that generate images, videos and songs."""

@@ -1,0 +1,47 @@
+from typing import Any
+
+from octavo.accounts.models import User
+from octavo.capabilities import require_capability
+from octavo.jobs.handlers import SLOW_QUEUE, JobContext, JobResult
+from octavo.jobs.inputs import MusicInput
+from octavo.jobs.models import JobType
+from octavo.media.builders import build_song_item
+from octavo.media.generation.base import (
+    GenerationHandler,
+    convert_decoding_errors,
+    create_media_result,
+    require_acceptable_text,
+)
+from octavo.media.songwriting import describe_style, write_song_text
+from octavo.providers.music import generate_song
+from octavo.quota.models import QuotaType
+from octavo.services import get_settings
+
+
+class MusicHandler(GenerationHandler):
+    job_type = JobType.MUSIC
+    quota_type = QuotaType.SONG
+    queue = SLOW_QUEUE
+
+    def validate(self, user: User, job_input: dict[str, Any]) -> None:
+        require_capability(get_settings().music)
+        require_capability(get_settings().chat)
+        require_acceptable_text(job_input["prompt"], job_input["lyrics"])
+
+    def run(self, context: JobContext) -> JobResult:
+        settings = get_settings()
+        music_input = MusicInput.model_validate(context.input)
+        abort_signal = context.create_abort_signal()
+        song_text = write_song_text(require_capability(settings.chat), music_input, abort_signal)
+        require_acceptable_text(song_text.title, song_text.lyrics)
+        path = context.temporary_directory / "song"
+        generate_song(
+            require_capability(settings.music),
+            describe_style(music_input),
+            song_text.lyrics,
+            path,
+            abort_signal,
+        )
+        with convert_decoding_errors():
+            item = build_song_item(context.user_id, context.job_id, music_input, song_text, path)
+        return create_media_result(context, item)

@@ -1,0 +1,82 @@
+import logging
+from io import BytesIO
+from typing import Any
+
+from PIL import Image, ImageOps
+
+from octavo.accounts.models import User
+from octavo.capabilities import require_capability
+from octavo.jobs.handlers import SLOW_QUEUE, JobContext, JobResult, PendingResult
+from octavo.jobs.inputs import VideoInput
+from octavo.jobs.models import Job, JobType
+from octavo.media.builders import build_video_item
+from octavo.media.generation.base import (
+    GenerationHandler,
+    convert_decoding_errors,
+    create_media_result,
+    require_acceptable_text,
+)
+from octavo.media.generation.sources import get_source_key, read_source_jpeg
+from octavo.media.images import encode_jpeg
+from octavo.providers.errors import ProviderError
+from octavo.providers.media_settings import VideoSettings
+from octavo.providers.video import delete_render, download_render, poll_render, start_render
+from octavo.quota.models import QuotaType
+from octavo.services import get_settings
+
+logger = logging.getLogger(__name__)
+
+
+class VideoHandler(GenerationHandler):
+    """Each run starts the render, polls it once, or stores it. No worker waits for the provider."""
+
+    job_type = JobType.VIDEO
+    quota_type = QuotaType.VIDEO
+    queue = SLOW_QUEUE
+
+    def validate(self, user: User, job_input: dict[str, Any]) -> None:
+        require_capability(get_settings().video)
+        get_source_key(user.id, VideoInput.model_validate(job_input))
+        require_acceptable_text(job_input["prompt"])
+
+    def run(self, context: JobContext) -> JobResult | PendingResult:
+        settings = require_capability(get_settings().video)
+        video_input = VideoInput.model_validate(context.input)
+        if context.provider_job_id is None:
+            render_id = _start_render(context, settings, video_input)
+            return PendingResult(render_id, None, settings.poll_interval_seconds)
+        render = poll_render(settings, context.provider_job_id)
+        if not render.is_completed:
+            progress = render.progress_percent and render.progress_percent / 100
+            return PendingResult(context.provider_job_id, progress, settings.poll_interval_seconds)
+        path = context.temporary_directory / "video"
+        download_render(settings, render, path)
+        with convert_decoding_errors():
+            item = build_video_item(context.user_id, context.job_id, video_input, path)
+        return create_media_result(context, item)
+
+    def release_resources(self, job: Job) -> None:
+        settings = get_settings().video
+        if settings and job.provider_job_id:
+            try:
+                delete_render(settings, job.provider_job_id)
+            except ProviderError as error:
+                # Not every service can cancel a render.
+                logger.info("The render of job_id=%s was not deleted: %s", job.id, error)
+        super().release_resources(job)
+
+
+def _start_render(context: JobContext, settings: VideoSettings, video_input: VideoInput) -> str:
+    reference_jpeg = read_source_jpeg(context.user_id, video_input)
+    if reference_jpeg is not None:
+        # Services require the reference image to have the size of the video.
+        width, height = map(int, settings.sizes[video_input.aspect_ratio].split("x"))
+        reference_image = ImageOps.fit(Image.open(BytesIO(reference_jpeg)), (width, height))
+        reference_jpeg = encode_jpeg(reference_image)
+    return start_render(
+        settings,
+        video_input.prompt,
+        video_input.duration_sec,
+        video_input.aspect_ratio,
+        reference_jpeg,
+    ).id

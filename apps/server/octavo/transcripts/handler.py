@@ -1,0 +1,68 @@
+from concurrent.futures import ThreadPoolExecutor
+from typing import Any
+from uuid import UUID
+
+from pydantic import BaseModel
+
+from octavo.accounts.models import User
+from octavo.capabilities import require_capability
+from octavo.jobs.handlers import SLOW_QUEUE, JobContext, JobHandler, JobResult
+from octavo.jobs.models import Job, JobType
+from octavo.quota.models import QuotaType
+from octavo.services import get_services, get_settings
+from octavo.storage import build_row_prefix
+from octavo.transcripts.builders import (
+    build_transcript_source,
+    encode_playback_audio,
+    prepare_transcript,
+)
+from octavo.transcripts.chunks import write_chunks
+from octavo.transcripts.models import Transcript
+from octavo.transcripts.transcription import transcribe_chunks
+
+
+class TranscriptionInput(BaseModel):
+    # The job under whose storage prefix the audio was uploaded. Retries share that upload.
+    upload_job_id: UUID
+    # The length that was charged for. No audio after it is decoded.
+    duration_sec: float
+
+
+def build_upload_key(user_id: UUID, upload_job_id: UUID) -> str:
+    return build_row_prefix(user_id, Job.__tablename__, upload_job_id) + "audio"
+
+
+class TranscriptionHandler(JobHandler):
+    job_type = JobType.TRANSCRIPTION
+    quota_type = QuotaType.TRANSCRIPTION_MINUTE
+    queue = SLOW_QUEUE
+
+    def validate(self, user: User, job_input: dict[str, Any]) -> None:
+        require_capability(get_settings().transcription)
+
+    def run(self, context: JobContext) -> JobResult:
+        settings = require_capability(get_settings().transcription)
+        job_input = TranscriptionInput.model_validate(context.input)
+        directory = context.temporary_directory
+        upload_path, playback_path = directory / "upload", directory / "playback.m4a"
+        upload_key = build_upload_key(context.user_id, job_input.upload_job_id)
+        get_services().storage.download_file(upload_key, upload_path)
+        chunks = write_chunks(settings, upload_path, job_input.duration_sec, directory)
+        # Encoding overlaps the wait for the provider.
+        with ThreadPoolExecutor(1) as executor:
+            encoding = executor.submit(encode_playback_audio, chunks, playback_path)
+            transcription = transcribe_chunks(
+                settings, chunks, context.create_abort_signal, context.report_progress
+            )
+            encoding.result()
+        source = build_transcript_source(context.user_id, context.job_id)
+        add_rows = prepare_transcript(source, context.title, chunks, transcription, playback_path)
+        return JobResult(context.job_id, add_rows)
+
+    def release_input(self, job: Job) -> None:
+        key = build_upload_key(job.user_id, job.input["upload_job_id"])
+        get_services().storage.delete_object(key)
+
+    def release_resources(self, job: Job) -> None:
+        prefix = build_row_prefix(job.user_id, Transcript.__tablename__, job.id)
+        get_services().storage.delete_prefix(prefix)

@@ -6,9 +6,19 @@ from datetime import timedelta
 ROUTE_MODULES = [
     "octavo.documents.routes",
     "octavo.health",
+    "octavo.jobs.routes",
+    "octavo.media.routes",
+    "octavo.transcripts.routes",
     "octavo.search.routes",
 ]
 
-TASK_MODULES: list[str] = []
+TASK_MODULES: list[str] = [
+    "octavo.jobs.tasks",
+    "octavo.media.tasks",
+]
 
-PERIODIC_TASKS: dict[str, timedelta] = {}
+PERIODIC_TASKS: dict[str, timedelta] = {
+    "octavo.jobs.tasks.recover_stalled_jobs": timedelta(seconds=10),
+    "octavo.jobs.tasks.delete_expired_jobs": timedelta(hours=1),
+    "octavo.media.tasks.delete_expired_photos": timedelta(minutes=10),
+}

@@ -10,6 +10,8 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from octavo.database import init_database
 from octavo.error_handlers import init_error_handlers
 from octavo.events import init_events
+from octavo.job_handlers import JOB_HANDLERS
+from octavo.jobs.handlers import init_job_handlers
 from octavo.openapi import init_openapi
 from octavo.rate_limits import init_rate_limits
 from octavo.registry import ROUTE_MODULES
@@ -54,6 +56,7 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
     init_database(app, settings)
     init_rate_limits(app, settings)
     init_task_queue(app, settings)
+    init_job_handlers(app, JOB_HANDLERS)
     init_openapi(app)
     init_events(app, settings).on_event("connect", authorize_connection)
     for module_name in ROUTE_MODULES:

@@ -6,6 +6,12 @@ from urllib.parse import urlsplit
 from pydantic import AfterValidator, Field, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+from octavo.providers.media_settings import (
+    ImageSettings,
+    MusicSettings,
+    TranscriptionSettings,
+    VideoSettings,
+)
 from octavo.providers.settings import (
     ChatSettings,
     ProviderSettings,
@@ -57,10 +63,10 @@ class Settings(BaseSettings):
     # A capability without a provider answers `capability_unavailable`.
     chat: ChatSettings | None = None
     speech: SpeechSettings | None = None
-    image: ProviderSettings | None = None
-    video: ProviderSettings | None = None
-    music: ProviderSettings | None = None
-    transcription: ProviderSettings | None = None
+    image: ImageSettings | None = None
+    video: VideoSettings | None = None
+    music: MusicSettings | None = None
+    transcription: TranscriptionSettings | None = None
     moderation: ProviderSettings | None = None
     providers_filter_content: bool = False
 

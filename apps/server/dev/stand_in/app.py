@@ -3,7 +3,7 @@ from typing import Any
 from aiohttp import web
 from aiohttp.typedefs import Handler
 
-from dev.stand_in import chat, control, speech
+from dev.stand_in import chat, control, images, moderation, speech, transcription, videos
 from dev.stand_in.protocol import create_error, read_json_body
 from dev.stand_in.state import DEFAULT_TOKEN_INTERVAL_MS, STATE_KEY, State, get_state
 
@@ -11,6 +11,10 @@ ROUTE_TABLES = [
     control.routes,
     chat.routes,
     speech.routes,
+    images.routes,
+    videos.routes,
+    moderation.routes,
+    transcription.routes,
 ]
 MAX_BODY_BYTES = 64 * 1024 * 1024
 

@@ -8,6 +8,7 @@ from aiohttp import web
 
 from dev.stand_in.faults import apply_faults, drop_connection
 from dev.stand_in.general_answers import write_general_answer
+from dev.stand_in.music import write_song_answer
 from dev.stand_in.passage_answers import write_passage_answer
 from dev.stand_in.photo_answers import write_photo_answer
 from dev.stand_in.prompt import ChatPrompt
@@ -18,6 +19,7 @@ from dev.stand_in.state import get_state
 ANSWER_WRITERS: list[Callable[[ChatPrompt], str | None]] = [
     write_passage_answer,
     write_photo_answer,
+    write_song_answer,
 ]
 TOKEN_PATTERN = re.compile(r"\s*\S{1,8}|\s+")
 

@@ -13,7 +13,7 @@ def drop_connection(request: web.Request) -> None:
 
 
 async def apply_faults(
-    request: web.Request, custom_modes: Collection[FailureMode] = ()
+    request: web.Request, custom_modes: Collection[FailureMode] = (), is_delayed: bool = True
 ) -> FailureMode | None:
     """Apply the configured delay and failure to `request`.
 
@@ -25,7 +25,8 @@ async def apply_faults(
     mode = None if config.failure_count == 0 else config.failure_mode
     if mode and config.failure_count:
         config.failure_count -= 1
-    await asyncio.sleep(config.delay_ms / 1000)
+    if is_delayed:
+        await asyncio.sleep(config.delay_ms / 1000)
     if mode is None or mode in custom_modes:
         return mode
     if mode == "refusal":

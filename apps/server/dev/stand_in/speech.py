@@ -6,6 +6,7 @@ from numpy.typing import NDArray
 
 from dev.stand_in.audio import SAMPLE_RATE, encode_mp3
 from dev.stand_in.faults import apply_faults
+from dev.stand_in.music import create_song
 from dev.stand_in.prompt import hash_text
 from dev.stand_in.protocol import read_json_body, require
 
@@ -32,13 +33,13 @@ def synthesize_humming(text: str, voice: str) -> bytes:
 @routes.post("/v1/audio/speech")
 async def create_speech(request: web.Request) -> web.Response:
     body = await read_json_body(request)
+    if "voice" not in body:
+        return await create_song(request, body)
     require(body.get("model"), "model is required")
     require(body.get("voice"), "voice is required")
     require(body.get("response_format") == "mp3", "response_format must be mp3")
     text = str(body.get("input", "")).strip()
-    require(
-        0 < len(text) <= MAX_INPUT_LENGTH, f"input must have 1 to {MAX_INPUT_LENGTH} characters"
-    )
+    require(0 < len(text) <= MAX_INPUT_LENGTH, "input is empty or too long")
     await apply_faults(request)
     audio = await asyncio.to_thread(synthesize_humming, text, body["voice"])
     return web.Response(body=audio, content_type="audio/mpeg")

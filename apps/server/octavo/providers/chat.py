@@ -11,6 +11,7 @@ from octavo.providers.errors import ProviderError, ProviderRefusalError, is_refu
 from octavo.providers.http import READ_SIZE_BYTES, convert_network_errors, send_request
 from octavo.providers.settings import ChatSettings
 from octavo.providers.transport import AbortSignal
+from octavo.schemas import remove_unstorable_characters
 
 MAX_LINE_BYTES = 1024 * 1024
 MAX_ANSWER_LENGTH = 200_000
@@ -101,7 +102,7 @@ class _StreamParser:
             self.error = error
         except (ValueError, TypeError, AttributeError, LookupError):
             self.error = ProviderError("Chat stream holds a malformed event")
-        text = _remove_unstorable_characters("".join(parts))
+        text = remove_unstorable_characters("".join(parts))
         self.answer_length += len(text)
         if self.answer_length > MAX_ANSWER_LENGTH:
             self.error = ProviderError(f"Chat answer exceeds {MAX_ANSWER_LENGTH} characters")
@@ -130,8 +131,3 @@ class _StreamParser:
         if not isinstance(content, str):
             raise TypeError("delta.content must be a string")
         return content
-
-
-def _remove_unstorable_characters(text: str) -> str:
-    """PostgreSQL stores neither NUL nor a lone surrogate."""
-    return text.replace("\0", "").encode(errors="ignore").decode()

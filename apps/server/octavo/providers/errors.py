@@ -1,15 +1,19 @@
 from typing import Any
 
+from octavo.errors import ApiError, ErrorCode
+
 REFUSAL_CODES = {"content_filter", "content_policy_violation", "moderation_blocked", "refusal"}
 
 
-class ProviderError(Exception):
+class ProviderError(ApiError):
     """A provider call failed. The message holds no user content and no provider error text."""
+
+    code = ErrorCode.PROVIDER_ERROR
 
     def __init__(
         self, message: str, status_code: int | None = None, payload: object = None
     ) -> None:
-        super().__init__(message)
+        super().__init__(self.code, message)
         self.status_code = status_code
         # The JSON body of an error response. It can quote user content: never log or forward it.
         self.payload = payload
@@ -18,9 +22,13 @@ class ProviderError(Exception):
 class ProviderTimeoutError(ProviderError):
     """The provider sent nothing for `read_timeout_seconds`."""
 
+    code = ErrorCode.TIMEOUT
+
 
 class ProviderRefusalError(ProviderError):
     """The provider's safety filter refused the request."""
+
+    code = ErrorCode.CONTENT_REFUSED
 
 
 def get_error_codes(payload: object) -> set[str]:

@@ -26,12 +26,11 @@ _ownership_lock = threading.Lock()
 
 
 class AbortSignal:
-    """Lets one thread interrupt the provider request of another."""
+    """Lets one thread interrupt the provider requests of others."""
 
     def __init__(self) -> None:
         self._event = threading.Event()
-        self._connection: _Connection | None = None
-        self._socket: socket.socket | None = None
+        self._sockets: dict[_Connection, socket.socket] = {}
 
     @property
     def is_aborted(self) -> bool:
@@ -44,10 +43,11 @@ class AbortSignal:
     def abort(self) -> None:
         self._event.set()
         with _ownership_lock:
-            if self._socket and self._connection and self._connection.abort_signal is self:
-                # shutdown() unblocks a stalled read; close() does not.
-                with suppress(OSError):
-                    self._socket.shutdown(socket.SHUT_RDWR)
+            for connection, connection_socket in self._sockets.items():
+                if connection.abort_signal is self:
+                    # shutdown() unblocks a stalled read; close() does not.
+                    with suppress(OSError):
+                        connection_socket.shutdown(socket.SHUT_RDWR)
 
     @contextmanager
     def activate(self) -> Iterator[None]:
@@ -60,7 +60,7 @@ class AbortSignal:
 
     def attach_connection(self, connection: "_Connection") -> None:
         with _ownership_lock:
-            self._connection, self._socket = connection, connection.sock
+            self._sockets[connection] = connection.sock
         if self.is_aborted:
             self.abort()
 

@@ -1,0 +1,45 @@
+"""Markdown reduced to its prose, for previews and for speech."""
+
+import re
+
+from markdown_it import MarkdownIt
+from markdown_it.token import Token
+
+PREVIEW_LENGTH = 120
+# Enough Markdown to yield a full preview, without parsing a whole answer.
+PREVIEW_SOURCE_LENGTH = 300
+
+_parser = MarkdownIt("commonmark").enable(["table", "strikethrough"])
+_DISPLAY_MATH_PATTERN = re.compile(r"\$\$.{1,2000}?\$\$|^\\\[.{1,2000}?\\\]", re.S | re.M)
+_INLINE_MATH_PATTERN = re.compile(r"\$(?=\S)([^$\n]{1,200})(?<=\S)\$(?!\d)")
+_MARKER_PATTERN = re.compile(r"^\[[ xX]\] | ?\[(?:p\. \d+|\d+(?::\d\d){1,2})\]|\*\*")
+
+
+def _get_inline_text(token: Token) -> str:
+    text = "".join(
+        child.content if child.type in ("text", "code_inline") else " "
+        for child in token.children or []
+        if child.type in ("text", "code_inline", "softbreak", "hardbreak")
+    )
+    return _MARKER_PATTERN.sub("", _INLINE_MATH_PATTERN.sub(r"\1", text)).strip()
+
+
+def extract_paragraphs(markdown: str) -> list[str]:
+    """Return the text of each block, without code blocks, display maths, URLs or citations."""
+    tokens = _parser.parse(_DISPLAY_MATH_PATTERN.sub("", markdown))
+    paragraphs = (_get_inline_text(token) for token in tokens if token.type == "inline")
+    return [paragraph for paragraph in paragraphs if paragraph]
+
+
+def shorten_text(text: str, max_length: int) -> str:
+    """Return `text` on one line, cut to `max_length` at a word boundary where one is near."""
+    line = " ".join(text.split())
+    if len(line) <= max_length:
+        return line
+    space_index = line.rfind(" ", max_length // 2, max_length)
+    return line[: space_index if space_index > 0 else max_length - 1] + "…"
+
+
+def build_answer_preview(markdown: str) -> str:
+    prose = " ".join(extract_paragraphs(markdown[:PREVIEW_SOURCE_LENGTH]))
+    return shorten_text(prose or markdown, PREVIEW_LENGTH)

@@ -3,7 +3,7 @@
 from typing import Annotated, Literal, Self
 from urllib.parse import urlsplit
 
-from pydantic import AfterValidator, Field, SecretStr, model_validator
+from pydantic import AfterValidator, BaseModel, EmailStr, Field, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from octavo.providers.media_settings import (
@@ -41,6 +41,15 @@ def validate_secret_key(secret_key: SecretStr) -> SecretStr:
 TlsUrl = Annotated[str, AfterValidator(validate_tls_url)]
 
 
+class OperatorSettings(BaseModel):
+    """Who runs the service, for the legal pages and the consent sheet."""
+
+    name: str
+    contact_email: EmailStr
+    # The companies that receive users' content. The stores require that they are named.
+    ai_recipients: list[str] = Field(min_length=1)
+
+
 class Settings(BaseSettings):
     model_config = SettingsConfigDict(
         env_nested_delimiter="__", env_ignore_empty=True, extra="ignore", hide_input_in_errors=True
@@ -52,6 +61,7 @@ class Settings(BaseSettings):
     redis_key_prefix: str = "octavo:"
     public_url: TlsUrl
     secret_key: Annotated[SecretStr, AfterValidator(validate_secret_key)]
+    operator: OperatorSettings
     trusted_proxy_count: int = Field(default=0, ge=0)
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
 
@@ -59,6 +69,8 @@ class Settings(BaseSettings):
     sign_in_client_rate_limit: str = "60/hour"
     sign_in_address_rate_limit: str = "5/15 minutes;20/day"
     storage_cap_mb: int = Field(default=20_480, ge=1)
+    # Per API process. Keep it below Gunicorn's thread count, so that other requests are answered.
+    max_chat_stream_count: int = Field(default=288, ge=1)
 
     # A capability without a provider answers `capability_unavailable`.
     chat: ChatSettings | None = None

@@ -4,8 +4,14 @@ from datetime import timedelta
 
 # Each module defines `blueprint`.
 ROUTE_MODULES = [
+    "octavo.characters.routes",
+    "octavo.chat.routes",
+    "octavo.voice.routes",
     "octavo.documents.routes",
     "octavo.health",
+    "octavo.client_config",
+    "octavo.accounts.routes",
+    "octavo.billing.routes",
     "octavo.jobs.routes",
     "octavo.media.routes",
     "octavo.transcripts.routes",

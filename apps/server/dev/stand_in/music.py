@@ -28,17 +28,19 @@ _COUPLETS = (
 )
 
 
+def write_lyrics(description: str) -> str:
+    couplets = Random(description).sample(_COUPLETS, len(_COUPLETS))
+    verse, chorus, second_verse = ("\n".join(couplets[index : index + 2]) for index in (0, 2, 4))
+    sections = [("Verse", verse), ("Chorus", chorus), ("Verse", second_verse), ("Chorus", chorus)]
+    return "\n\n".join(f"[{name}]\n{lines}" for name, lines in sections)
+
+
 def write_song_answer(prompt: ChatPrompt) -> str | None:
     if not prompt.instructions.startswith("You are a songwriter"):
         return None
-    random = Random(prompt.last_text)
-    title = random.choice(_TITLES)
-    if "[Chorus]" not in prompt.instructions:
-        return title
-    couplets = random.sample(_COUPLETS, len(_COUPLETS))
-    verse, chorus, second_verse = ("\n".join(couplets[index : index + 2]) for index in (0, 2, 4))
-    sections = [("Verse", verse), ("Chorus", chorus), ("Verse", second_verse), ("Chorus", chorus)]
-    return "\n\n".join([title, *(f"[{name}]\n{lines}" for name, lines in sections)])
+    title = Random(prompt.last_text).choice(_TITLES)
+    needs_lyrics = "[Chorus]" in prompt.instructions
+    return f"{title}\n\n{write_lyrics(prompt.last_text)}" if needs_lyrics else title
 
 
 async def create_song(request: web.Request, body: dict[str, Any]) -> web.Response:

@@ -19,6 +19,11 @@ class AspectRatio(StrEnum):
     TALL = "9:16"
     WIDE = "16:9"
 
+    @property
+    def sides(self) -> tuple[int, int]:
+        width, height = self.split(":")
+        return int(width), int(height)
+
 
 class ImageStyle(StrEnum):
     PHOTO = "photo"

@@ -27,7 +27,7 @@ from octavo.storage import build_row_prefix
 def build_image_item(
     user_id: UUID, media_id: UUID, image_input: ImageInput, image: Image.Image
 ) -> MediaItem:
-    image = crop_to_ratio(image, *map(int, image_input.aspect_ratio.split(":")))
+    image = crop_to_ratio(image, *image_input.aspect_ratio.sides)
     item = MediaItem(
         user_id=user_id,
         id=media_id,

@@ -3,9 +3,10 @@
 from collections.abc import Iterable
 from contextlib import suppress
 from datetime import timedelta
-from typing import IO
+from io import BytesIO
 from uuid import UUID
 
+from PIL import Image
 from sqlalchemy import select
 
 from octavo.database import db, get_utc_now
@@ -25,11 +26,10 @@ def read_photo(user_id: UUID, photo_id: UUID) -> bytes:
         return stream.read()
 
 
-def store_photo(
-    user_id: UUID, photo_id: UUID, jpeg_stream: IO[bytes], width: int, height: int
-) -> Photo:
+def store_photo(user_id: UUID, photo_id: UUID, jpeg: bytes) -> Photo:
+    width, height = Image.open(BytesIO(jpeg)).size
     key = build_photo_key(user_id, photo_id)
-    get_services().storage.upload_stream(key, jpeg_stream, "image/jpeg")
+    get_services().storage.upload_stream(key, BytesIO(jpeg), "image/jpeg")
     increment_revision(user_id)
     photo = find_owned_row(Photo, user_id, photo_id)
     if photo is None:

@@ -39,7 +39,7 @@ class TranscriptSegmentList(ApiModel):
 class CreateTranscriptRequest(ApiModel):
     id: UUID
     file: UploadFile = Field(
-        description=f"Audio or a video with sound, to {MAX_AUDIO_MB} MB and {MAX_AUDIO_MINUTES} minutes."
+        description=f"Audio or video of at most {MAX_AUDIO_MB} MB and {MAX_AUDIO_MINUTES} minutes."
     )
     title: Title | None = Field(default=None, description="Defaults to the file's name.")
     max_minutes: int | None = Field(

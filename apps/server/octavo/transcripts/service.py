@@ -4,6 +4,8 @@ from pathlib import Path, PurePosixPath
 from tempfile import NamedTemporaryFile
 from uuid import UUID
 
+from werkzeug.datastructures import FileStorage
+
 from octavo.accounts.auth import require_ai_consent
 from octavo.accounts.models import User
 from octavo.audio.probe import measure_audio_duration
@@ -11,6 +13,7 @@ from octavo.capabilities import require_capability
 from octavo.database import db, get_utc_now
 from octavo.errors import ApiError, ErrorCode
 from octavo.events import publish_change
+from octavo.file_names import get_display_name
 from octavo.jobs.models import Job, JobType
 from octavo.jobs.results import delete_result
 from octavo.jobs.service import JobRequest, find_submitted_job, submit_job
@@ -18,13 +21,12 @@ from octavo.quota.models import QuotaType
 from octavo.quota.service import check_quota
 from octavo.retrieval.indexing import delete_index
 from octavo.revisions import EntityType, Tombstone, get_owned_row, increment_revision
-from octavo.schemas import remove_unstorable_characters
 from octavo.search_terms import build_search_terms
 from octavo.services import get_services, get_settings
 from octavo.transcripts.builders import build_transcript_source
 from octavo.transcripts.handler import TranscriptionInput, build_upload_key
 from octavo.transcripts.models import Transcript
-from octavo.transcripts.schemas import MAX_AUDIO_MINUTES, MAX_TITLE_LENGTH, CreateTranscriptRequest
+from octavo.transcripts.schemas import MAX_AUDIO_MINUTES, CreateTranscriptRequest
 
 # MP3 and AAC encoders pad a recording, which must not add a minute to its cost.
 ENCODER_PADDING_SEC = 0.25
@@ -54,7 +56,7 @@ def submit_transcription(user: User, request: CreateTranscriptRequest) -> Job:
         JobRequest(
             id=request.id,
             type=JobType.TRANSCRIPTION,
-            title=request.title or _derive_title(request.file.filename),
+            title=request.title or _derive_title(request.file),
             input=job_input.model_dump(mode="json"),
             quota_cost=cost_minutes,
         ),
@@ -78,9 +80,8 @@ def _check_cost(user: User, job_id: UUID, cost_minutes: int, full_duration_sec: 
     db.session.commit()
 
 
-def _derive_title(file_name: str | None) -> str:
-    stem = PurePosixPath(remove_unstorable_characters(file_name or "")).stem.strip()
-    return stem[:MAX_TITLE_LENGTH] or get_utc_now().date().isoformat()
+def _derive_title(upload: FileStorage) -> str:
+    return PurePosixPath(get_display_name(upload)).stem or get_utc_now().date().isoformat()
 
 
 def rename_transcript(user_id: UUID, transcript_id: UUID, title: str) -> Transcript:

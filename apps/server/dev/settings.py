@@ -7,7 +7,7 @@ from pydantic import SecretStr, model_validator
 
 from dev.stack.databases import DEFAULT_DATABASE_URL, DEFAULT_REDIS_URL
 from dev.stack.processes import SERVER_DIRECTORY
-from octavo.settings import Settings
+from octavo.settings import OperatorSettings, Settings
 
 DEFAULT_STAND_IN_URL = "http://localhost:8001"
 CAPABILITIES = ("chat", "speech", "image", "video", "music", "transcription", "moderation")
@@ -21,6 +21,11 @@ class DevSettings(Settings):
     # Every test and benchmark client shares one address.
     request_rate_limit: str = "1000000/minute"
     sign_in_client_rate_limit: str = "100000/hour"
+    operator: OperatorSettings = OperatorSettings(
+        name="Example Operator",
+        contact_email="support@example.com",
+        ai_recipients=["Example AI"],
+    )
 
     stand_in_url: str = DEFAULT_STAND_IN_URL
     dev_data_directory: Path = SERVER_DIRECTORY / ".data"

@@ -70,14 +70,13 @@ class FileStorage:
             shutil.rmtree(directory / prefix, ignore_errors=True)
 
     def list_prefix(self, prefix: str) -> Iterator[StoredObject]:
-        for path in sorted((self._objects_directory / prefix).rglob("*"), key=str):
-            if path.is_file():
+        directory = self._objects_directory / prefix.rpartition("/")[0]
+        for path in sorted(directory.rglob("*"), key=str):
+            key = path.relative_to(self._objects_directory).as_posix()
+            if key.startswith(prefix) and path.is_file():
                 status = path.stat()
-                yield StoredObject(
-                    key=path.relative_to(self._objects_directory).as_posix(),
-                    size_bytes=status.st_size,
-                    modified_at=datetime.fromtimestamp(status.st_mtime, UTC),
-                )
+                modified_at = datetime.fromtimestamp(status.st_mtime, UTC)
+                yield StoredObject(key, status.st_size, modified_at)
 
     def create_signed_url(self, key: str, lifetime: timedelta = SIGNED_URL_LIFETIME) -> str:
         # An emulator or a phone cannot reach "localhost", so reuse the host that it requested.

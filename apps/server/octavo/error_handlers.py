@@ -11,6 +11,7 @@ from flask import Response, jsonify, request
 from werkzeug.exceptions import HTTPException
 
 from octavo.errors import ApiError, ErrorCode, ErrorResponse
+from octavo.integrations.errors import IntegrationUnavailableError
 from octavo.mail import MailError
 from octavo.storage import StorageError
 
@@ -24,6 +25,7 @@ OUTAGE_EXCEPTIONS = (
     redis.ConnectionError,
     redis.TimeoutError,
     kombu.exceptions.OperationalError,
+    IntegrationUnavailableError,
     MailError,
     StorageError,
 )

@@ -7,7 +7,6 @@ ROUTE_MODULES = [
     "octavo.characters.routes",
     "octavo.chat.routes",
     "octavo.voice.routes",
-    "octavo.documents.routes",
     "octavo.health",
     "octavo.client_config",
     "octavo.accounts.routes",
@@ -15,17 +14,28 @@ ROUTE_MODULES = [
     "octavo.jobs.routes",
     "octavo.media.routes",
     "octavo.transcripts.routes",
+    "octavo.documents.routes",
     "octavo.search.routes",
+    "octavo.sync.routes",
+    "octavo.privacy.routes",
+    "octavo.privacy.commands",
 ]
 
-TASK_MODULES: list[str] = [
+TASK_MODULES = [
+    "octavo.accounts.tasks",
+    "octavo.privacy.tasks",
+    "octavo.sync.tasks",
     "octavo.chat.tasks",
     "octavo.jobs.tasks",
     "octavo.media.tasks",
     "octavo.voice.tasks",
 ]
 
-PERIODIC_TASKS: dict[str, timedelta] = {
+PERIODIC_TASKS = {
+    "octavo.accounts.tasks.prune_sign_in_codes": timedelta(hours=1),
+    "octavo.privacy.tasks.sweep_deleted_accounts": timedelta(minutes=10),
+    "octavo.privacy.tasks.sweep_orphaned_files": timedelta(minutes=5),
+    "octavo.sync.tasks.prune_tombstones": timedelta(days=1),
     "octavo.chat.tasks.fail_expired_answers": timedelta(seconds=10),
     "octavo.jobs.tasks.recover_stalled_jobs": timedelta(seconds=10),
     "octavo.jobs.tasks.delete_expired_jobs": timedelta(hours=1),

@@ -6,6 +6,9 @@ from uuid import UUID
 from flask import Flask, current_app
 from redis import Redis
 
+from octavo.integrations.apple_tokens import AppleTokenClient
+from octavo.integrations.identity_tokens import IdentityTokenVerifier
+from octavo.integrations.stores import StoreClient
 from octavo.mail import Mailer
 from octavo.settings import Settings
 from octavo.storage import Storage
@@ -19,6 +22,12 @@ REDIS_MAX_CONNECTIONS = 1024
 class Services:
     storage: Storage
     mailer: Mailer
+    # None where the operator has not configured the service.
+    apple_identity: IdentityTokenVerifier | None = None
+    apple_tokens: AppleTokenClient | None = None
+    google_identity: IdentityTokenVerifier | None = None
+    app_store: StoreClient | None = None
+    play_store: StoreClient | None = None
 
 
 def init_services(app: Flask, settings: Settings, services: Services) -> None:

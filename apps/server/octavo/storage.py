@@ -45,7 +45,7 @@ class Storage(Protocol):
         """Delete every object under `prefix`, which ends with a slash."""
 
     def list_prefix(self, prefix: str) -> Iterator[StoredObject]:
-        """Yield every object under `prefix`, which ends with a slash, in key order."""
+        """Yield every object whose key starts with `prefix`, in key order."""
 
     def create_signed_url(self, key: str, lifetime: timedelta = SIGNED_URL_LIFETIME) -> str:
         """Return an expiring download URL that supports Range requests. Makes no network call."""

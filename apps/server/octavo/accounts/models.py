@@ -1,4 +1,5 @@
 import uuid
+from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
 
@@ -18,6 +19,13 @@ class IdentityProvider(StrEnum):
 class Store(StrEnum):
     APPLE = "apple"
     GOOGLE = "google"
+
+
+@dataclass(frozen=True)
+class Subscription:
+    store: Store
+    expires_at: datetime
+    will_renew: bool
 
 
 class User(Base):
@@ -43,8 +51,15 @@ class User(Base):
     pruned_revision: Mapped[int] = mapped_column(BigInteger, default=0)
 
     @property
+    def subscription(self) -> Subscription | None:
+        """The running subscription. It ends at its expiry even if no notification arrives."""
+        if self.pro_store and self.pro_expires_at and self.pro_expires_at > get_utc_now():
+            return Subscription(self.pro_store, self.pro_expires_at, self.pro_will_renew)
+        return None
+
+    @property
     def is_pro(self) -> bool:
-        return self.pro_expires_at is not None and self.pro_expires_at > get_utc_now()
+        return self.subscription is not None
 
 
 class Identity(Base):
@@ -84,3 +99,15 @@ class SignInCode(Base):
     locale: Mapped[str]
     failed_attempt_count: Mapped[int]
     expires_at: Mapped[datetime]
+
+
+class AppleRefreshToken(Base):
+    """Kept only to revoke the app's authorization when the account is deleted."""
+
+    __tablename__ = "apple_refresh_tokens"
+
+    user_id: Mapped[uuid.UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    client_id: Mapped[str] = mapped_column(primary_key=True)
+    encrypted_token: Mapped[str]

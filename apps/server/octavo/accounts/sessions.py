@@ -2,16 +2,14 @@
 
 import uuid
 
-import jwt
 from sqlalchemy import delete
 
 from octavo.accounts.models import AuthSession, User
 from octavo.database import db
 from octavo.errors import ApiError, ErrorCode
-from octavo.signing import derive_key
+from octavo.signing import read_token, sign_token
 
-_ALGORITHM = "HS256"
-_KEY_PURPOSE = "session token"
+_TOKEN_PURPOSE = "session token"
 
 
 def _require_not_suspended(user: User) -> None:
@@ -24,16 +22,17 @@ def create_session_token(user: User) -> str:
     _require_not_suspended(user)
     session = AuthSession(id=uuid.uuid4(), user_id=user.id)
     db.session.add(session)
-    return jwt.encode({"jti": str(session.id)}, derive_key(_KEY_PURPOSE), _ALGORITHM)
+    return sign_token(_TOKEN_PURPOSE, {"jti": str(session.id)})
 
 
 def find_session(token: str) -> AuthSession | None:
-    """Return the token's session with its user in one query, or None if the token is invalid."""
-    try:
-        claims = jwt.decode(token, derive_key(_KEY_PURPOSE), algorithms=[_ALGORITHM])
-    except (jwt.InvalidTokenError, UnicodeError):
-        return None
-    session = db.session.get(AuthSession, uuid.UUID(claims["jti"]))
+    claims = read_token(_TOKEN_PURPOSE, token)
+    return find_active_session(uuid.UUID(claims["jti"])) if claims else None
+
+
+def find_active_session(session_id: uuid.UUID) -> AuthSession | None:
+    """Load the session with its user in one query. Raises 403 for a suspended account."""
+    session = db.session.get(AuthSession, session_id)
     if session is None or session.user.deletion_requested_at is not None:
         return None
     _require_not_suspended(session.user)

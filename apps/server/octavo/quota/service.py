@@ -86,7 +86,7 @@ def get_quota(user: User) -> QuotaSchema:
             QuotaUsage.user_id == user.id, QuotaUsage.date == today
         )
     )
-    used_by_type = {quota_type: used for quota_type, used in rows}
+    used_by_type = {row.type: row.used for row in rows}
     counters = {
         quota_type.value: QuotaCounter(
             used=used_by_type.get(quota_type, 0), limit=get_daily_limit(user, quota_type)

@@ -1,0 +1,108 @@
+"""Verifies Google Play purchases with `subscriptionsv2`, and their Pub/Sub notifications."""
+
+import base64
+import json
+import re
+from dataclasses import dataclass
+from datetime import UTC, datetime
+from typing import Any
+
+from octavo.integrations.errors import VerificationError
+from octavo.integrations.google_credentials import ServiceAccountCredentials
+from octavo.integrations.http import call_service
+from octavo.integrations.identity_tokens import IdentityTokenVerifier
+from octavo.integrations.stores import (
+    PurchasePendingError,
+    PurchaseState,
+    RenewalState,
+    parse_purchaser_id,
+)
+
+API_URL = "https://androidpublisher.googleapis.com/androidpublisher/v3"
+API_SCOPE = "https://www.googleapis.com/auth/androidpublisher"
+
+# A canceled subscription stays valid until its expiry time, which also covers a grace period.
+_ENTITLED_STATES = {
+    "SUBSCRIPTION_STATE_ACTIVE",
+    "SUBSCRIPTION_STATE_IN_GRACE_PERIOD",
+    "SUBSCRIPTION_STATE_CANCELED",
+}
+# The token becomes a path segment of an authorized request.
+_PURCHASE_TOKEN_PATTERN = re.compile(r"[\w-][\w.-]{0,2047}", re.ASCII)
+_UNIX_EPOCH = datetime.fromtimestamp(0, UTC)
+
+
+def _parse_purchase(token: str, purchase: dict[str, Any], fetched_at: datetime) -> PurchaseState:
+    if purchase["subscriptionState"] == "SUBSCRIPTION_STATE_PENDING":
+        raise PurchasePendingError
+    line_item = max(purchase["lineItems"], key=lambda item: item.get("expiryTime", ""))
+    expiry_time = line_item.get("expiryTime")
+    is_entitled = purchase["subscriptionState"] in _ENTITLED_STATES
+    is_acknowledged = purchase["acknowledgementState"] == "ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED"
+    # A resubscription made in the Play Store app names the account of the expired purchase.
+    identifiers = purchase.get("externalAccountIdentifiers") or purchase.get(
+        "outOfAppPurchaseContext", {}
+    ).get("expiredExternalAccountIdentifiers", {})
+    return PurchaseState(
+        purchase_id=token,
+        product_id=line_item["productId"],
+        purchaser_id=parse_purchaser_id(identifiers.get("obfuscatedExternalAccountId")),
+        # Each response describes the current period, so `reported_at` alone orders them.
+        period_started_at=_UNIX_EPOCH,
+        expires_at=datetime.fromisoformat(expiry_time) if expiry_time else fetched_at,
+        is_revoked=not is_entitled,
+        reported_at=fetched_at,
+        renewal=RenewalState(
+            will_renew=line_item.get("autoRenewingPlan", {}).get("autoRenewEnabled", False),
+            grace_expires_at=None,
+            reported_at=fetched_at,
+        ),
+        replaced_purchase_id=purchase.get("linkedPurchaseToken") if is_entitled else None,
+        needs_acknowledgement=is_entitled and not is_acknowledged,
+    )
+
+
+@dataclass(frozen=True, kw_only=True)
+class PlayStoreClient:
+    package_name: str
+    credentials: ServiceAccountCredentials
+    push_token_verifier: IdentityTokenVerifier
+    push_service_account_email: str
+    api_url: str = API_URL
+
+    def verify_receipt(self, receipt: str) -> PurchaseState:
+        if not _PURCHASE_TOKEN_PATTERN.fullmatch(receipt):
+            raise VerificationError("the receipt is not a Google Play purchase token")
+        fetched_at = datetime.now(UTC)
+        purchase = self._call_api("GET", f"subscriptionsv2/tokens/{receipt}")
+        return _parse_purchase(receipt, purchase, fetched_at)
+
+    def verify_notification(self, payload: str, bearer_token: str) -> PurchaseState | None:
+        """A notification only names a purchase, so its state is always fetched again."""
+        claims = self.push_token_verifier.verify_token(bearer_token)
+        is_expected_sender = claims.get("email") == self.push_service_account_email
+        if not is_expected_sender or not claims.get("email_verified"):
+            raise VerificationError("the push token belongs to another service account")
+        try:
+            notification = json.loads(base64.b64decode(payload))
+        except ValueError as error:
+            raise VerificationError("message.data is not base64-encoded JSON") from error
+        event = notification.get("subscriptionNotification") or notification.get(
+            "voidedPurchaseNotification"
+        )
+        if notification.get("packageName") != self.package_name or event is None:
+            return None
+        try:
+            return self.verify_receipt(event["purchaseToken"])
+        except VerificationError:
+            # Google forgets a token 60 days after expiry, and Pub/Sub would redeliver an error.
+            return None
+
+    def acknowledge_purchase(self, state: PurchaseState) -> None:
+        self._call_api(
+            "POST", f"subscriptions/{state.product_id}/tokens/{state.purchase_id}:acknowledge"
+        )
+
+    def _call_api(self, method: str, path: str) -> dict[str, Any]:
+        url = f"{self.api_url}/applications/{self.package_name}/purchases/{path}"
+        return call_service(method, url, access_token=self.credentials.get_access_token())

@@ -2,6 +2,9 @@ import { combineSlices, createAction, isAnyOf, type Reducer } from '@reduxjs/too
 
 import { api } from '../api';
 import { accountSlice } from './accountSlice';
+import { answerStreamsSlice } from './chat/answerStreamsSlice';
+import { chatOptionsSlice } from './chat/chatOptionsSlice';
+import { threadsSlice } from './chat/threadsSlice';
 import { connectivitySlice } from './connectivitySlice';
 import { entityReducers } from './entities';
 import { preferencesSlice } from './preferencesSlice';
@@ -23,6 +26,9 @@ const combinedReducer = combineSlices(
   sessionSlice,
   syncSlice
   // Feature slices
+  answerStreamsSlice,
+  chatOptionsSlice,
+  threadsSlice,
 );
 
 export type RootState = ReturnType<typeof combinedReducer>;

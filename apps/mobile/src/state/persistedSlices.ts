@@ -1,3 +1,4 @@
+import { prepareThreadsForStorage } from './chat/threadCache';
 import type { RootState } from './rootReducer';
 import type { SyncedState } from './syncedReducer';
 
@@ -31,4 +32,6 @@ export const PERSISTED_SLICES: { [Name in keyof RootState]?: SlicePersistence<Ro
   recorder: { version: 1 },
   recordings: { version: 1 },
   // Feature slices
+  chatOptions: { version: 1, prepare: state => ({ ...state, hiddenIds: [] }) },
+  threads: { version: 1, prepare: prepareThreadsForStorage },
 };

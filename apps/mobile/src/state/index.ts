@@ -1,5 +1,6 @@
 export * from './accountSlice';
 export * from './changes';
+export * from './chat';
 export * from './connectivitySlice';
 export * from './consent';
 export * from './entities';

@@ -10,6 +10,12 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "pending_purges",
+        sa.Column("deleted_user_id", sa.Uuid(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("deleted_user_id", name=op.f("pk_pending_purges")),
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("email_hash", sa.Text(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=False),
@@ -539,6 +545,38 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "date", "type", name=op.f("pk_quota_usage")),
     )
     op.create_table(
+        "reports",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum("message", "media", name="reporttargettype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "offensive",
+                "sexual",
+                "dangerous",
+                "inaccurate",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("comment", sa.Text(), nullable=False),
+        sa.Column("content", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_reports_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_reports")),
+    )
+    op.create_table(
         "source_indexes",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -838,6 +876,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_tombstones_user_id_revision"), table_name="tombstones")
     op.drop_table("tombstones")
     op.drop_table("source_indexes")
+    op.drop_table("reports")
     op.drop_table("quota_usage")
     op.drop_index(op.f("ix_purchases_user_id"), table_name="purchases")
     op.drop_table("purchases")
@@ -885,3 +924,4 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_users_deletion_requested_at"), table_name="users")
     op.drop_table("users")
     op.drop_table("sign_in_codes")
+    op.drop_table("pending_purges")

@@ -4,11 +4,22 @@ const injectedRtkApi = api.injectEndpoints({
     updateUser: build.mutation<UpdateUserApiResponse, UpdateUserApiArg>({
       query: queryArg => ({ url: `/me`, method: 'PATCH', body: queryArg }),
     }),
+    deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
+      query: () => ({ url: `/me`, method: 'DELETE' }),
+    }),
     sendMessage: build.mutation<SendMessageApiResponse, SendMessageApiArg>({
       query: queryArg => ({ url: `/chat`, method: 'POST', body: queryArg }),
     }),
     createJob: build.mutation<CreateJobApiResponse, CreateJobApiArg>({
       query: queryArg => ({ url: `/jobs`, method: 'POST', body: queryArg }),
+    }),
+    getChanges: build.query<GetChangesApiResponse, GetChangesApiArg>({
+      query: queryArg => ({
+        url: `/sync`,
+        params: {
+          cursor: queryArg,
+        },
+      }),
     }),
     getReadiness: build.query<GetReadinessApiResponse, GetReadinessApiArg>({
       query: () => ({ url: `/ready` }),
@@ -33,14 +44,20 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
-    createDocument: build.mutation<CreateDocumentApiResponse, CreateDocumentApiArg>({
-      query: queryArg => ({ url: `/documents`, method: 'POST', body: queryArg }),
+    createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>({
+      query: queryArg => ({ url: `/reports`, method: 'POST', body: queryArg }),
     }),
     requestSignInCode: build.mutation<RequestSignInCodeApiResponse, RequestSignInCodeApiArg>({
       query: queryArg => ({ url: `/auth/code`, method: 'POST', body: queryArg }),
     }),
     verifyPurchase: build.mutation<VerifyPurchaseApiResponse, VerifyPurchaseApiArg>({
       query: queryArg => ({ url: `/purchases`, method: 'POST', body: queryArg }),
+    }),
+    createDocument: build.mutation<CreateDocumentApiResponse, CreateDocumentApiArg>({
+      query: queryArg => ({ url: `/documents`, method: 'POST', body: queryArg }),
+    }),
+    createExportLink: build.mutation<CreateExportLinkApiResponse, CreateExportLinkApiArg>({
+      query: () => ({ url: `/me/export`, method: 'POST' }),
     }),
     createCharacter: build.mutation<CreateCharacterApiResponse, CreateCharacterApiArg>({
       query: queryArg => ({ url: `/characters`, method: 'POST', body: queryArg }),
@@ -93,6 +110,12 @@ const injectedRtkApi = api.injectEndpoints({
     getVoicePreview: build.query<GetVoicePreviewApiResponse, GetVoicePreviewApiArg>({
       query: queryArg => ({ url: `/voices/${encodeURIComponent(String(queryArg))}/preview` }),
     }),
+    receivePlayStoreNotification: build.mutation<
+      ReceivePlayStoreNotificationApiResponse,
+      ReceivePlayStoreNotificationApiArg
+    >({
+      query: queryArg => ({ url: `/webhooks/play-store`, method: 'POST', body: queryArg }),
+    }),
     getDocument: build.query<GetDocumentApiResponse, GetDocumentApiArg>({
       query: queryArg => ({ url: `/documents/${encodeURIComponent(String(queryArg))}` }),
     }),
@@ -101,12 +124,6 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/documents/${encodeURIComponent(String(queryArg))}`,
         method: 'DELETE',
       }),
-    }),
-    receivePlayStoreNotification: build.mutation<
-      ReceivePlayStoreNotificationApiResponse,
-      ReceivePlayStoreNotificationApiArg
-    >({
-      query: queryArg => ({ url: `/webhooks/play-store`, method: 'POST', body: queryArg }),
     }),
     getCharacter: build.query<GetCharacterApiResponse, GetCharacterApiArg>({
       query: queryArg => ({ url: `/characters/${encodeURIComponent(String(queryArg))}` }),
@@ -231,10 +248,14 @@ const injectedRtkApi = api.injectEndpoints({
 export { injectedRtkApi as api };
 export type UpdateUserApiResponse = /** status 200 Successful response */ User;
 export type UpdateUserApiArg = UpdateUserRequest;
+export type DeleteAccountApiResponse = /** status 202 Successful response */ unknown;
+export type DeleteAccountApiArg = void;
 export type SendMessageApiResponse = /** status 200 Successful response */ ChatEvent;
 export type SendMessageApiArg = SendMessageRequest;
 export type CreateJobApiResponse = /** status 202 Successful response */ Job;
 export type CreateJobApiArg = CreateJobRequest;
+export type GetChangesApiResponse = /** status 200 Successful response */ SyncResponse;
+export type GetChangesApiArg = string | undefined;
 export type GetReadinessApiResponse = /** status 200 Successful response */ HealthResponse;
 export type GetReadinessApiArg = void;
 export type ListVoicesApiResponse = /** status 200 Successful response */ VoiceList;
@@ -247,12 +268,16 @@ export type CreatePhotoApiResponse = /** status 201 Successful response */ Photo
 export type CreatePhotoApiArg = CreatePhotoRequest;
 export type SearchAccountApiResponse = /** status 200 Successful response */ SearchResults;
 export type SearchAccountApiArg = string;
-export type CreateDocumentApiResponse = /** status 202 Successful response */ Job;
-export type CreateDocumentApiArg = CreateDocumentRequest;
+export type CreateReportApiResponse = unknown;
+export type CreateReportApiArg = CreateReportRequest;
 export type RequestSignInCodeApiResponse = /** status 202 Successful response */ unknown;
 export type RequestSignInCodeApiArg = SignInCodeRequest;
 export type VerifyPurchaseApiResponse = /** status 200 Successful response */ User;
 export type VerifyPurchaseApiArg = VerifyPurchaseRequest;
+export type CreateDocumentApiResponse = /** status 202 Successful response */ Job;
+export type CreateDocumentApiArg = CreateDocumentRequest;
+export type CreateExportLinkApiResponse = /** status 200 Successful response */ ExportLink;
+export type CreateExportLinkApiArg = void;
 export type CreateCharacterApiResponse = /** status 201 Successful response */ Character;
 export type CreateCharacterApiArg = CreateCharacterRequest;
 export type CreateDictationApiResponse = /** status 200 Successful response */ Dictation;
@@ -281,12 +306,12 @@ export type ReceiveAppStoreNotificationApiResponse = /** status 200 Successful r
 export type ReceiveAppStoreNotificationApiArg = AppStoreNotification;
 export type GetVoicePreviewApiResponse = /** status 200 Successful response */ VoicePreview;
 export type GetVoicePreviewApiArg = string;
+export type ReceivePlayStoreNotificationApiResponse = /** status 200 Successful response */ unknown;
+export type ReceivePlayStoreNotificationApiArg = PlayStoreNotification;
 export type GetDocumentApiResponse = /** status 200 Successful response */ Document;
 export type GetDocumentApiArg = string;
 export type DeleteDocumentApiResponse = /** status 200 Successful response */ Tombstone;
 export type DeleteDocumentApiArg = string;
-export type ReceivePlayStoreNotificationApiResponse = /** status 200 Successful response */ unknown;
-export type ReceivePlayStoreNotificationApiArg = PlayStoreNotification;
 export type GetCharacterApiResponse = /** status 200 Successful response */ Character;
 export type GetCharacterApiArg = string;
 export type UpdateCharacterApiResponse = /** status 200 Successful response */ Character;
@@ -591,10 +616,152 @@ export type CreateJobRequest =
   | ({
       type: 'video';
     } & VideoJobRequest);
+export type QuotaCounter = {
+  used: number;
+  limit: number;
+};
+export type QuotaCounters = {
+  message: QuotaCounter;
+  image: QuotaCounter;
+  video: QuotaCounter;
+  song: QuotaCounter;
+  document: QuotaCounter;
+  transcriptionMinute: QuotaCounter;
+  speech: QuotaCounter;
+  dictation: QuotaCounter;
+};
+export type Quota = {
+  resetsAt: string;
+  usage: QuotaCounters;
+};
+export type CharacterCategory = 'study' | 'writing' | 'work' | 'life' | 'fun';
+export type AvatarIcon =
+  | 'book-open'
+  | 'brain'
+  | 'briefcase'
+  | 'calendar-check'
+  | 'chef-hat'
+  | 'code'
+  | 'compass'
+  | 'dices'
+  | 'drama'
+  | 'dumbbell'
+  | 'feather'
+  | 'graduation-cap'
+  | 'landmark'
+  | 'languages'
+  | 'leaf'
+  | 'lightbulb'
+  | 'megaphone'
+  | 'music'
+  | 'piggy-bank'
+  | 'rocket'
+  | 'scale'
+  | 'search'
+  | 'sigma'
+  | 'smile'
+  | 'sparkles'
+  | 'wrench';
+export type AvatarColor =
+  'amber' | 'green' | 'indigo' | 'orange' | 'pink' | 'purple' | 'rose' | 'sky' | 'teal';
+export type VoiceId = 'sage' | 'breeze' | 'atlas' | 'spark' | 'river' | 'ember';
+export type Character = {
+  id: string;
+  revision: number;
+  ownerId: string | null;
+  name: string;
+  description: string;
+  category: CharacterCategory | null;
+  avatarUrl: string | null;
+  avatarPhotoId: string | null;
+  avatarIcon: AvatarIcon;
+  avatarColor: AvatarColor;
+  persona: string;
+  greeting: string;
+  suggestions: string[];
+  voiceId: VoiceId;
+  language: string | null;
+  isBuiltIn: boolean;
+  isDefault: boolean;
+  sortIndex: number;
+  updatedAt: string;
+};
+export type MediaType = 'image' | 'video' | 'song';
+export type MediaItem = {
+  id: string;
+  revision: number;
+  jobId: string | null;
+  type: MediaType;
+  remoteUrl: string;
+  mimeType: string;
+  thumbnailUrl: string | null;
+  /** A base64 ThumbHash of the image or video. */
+  thumbhash: string | null;
+  title: string | null;
+  prompt: string;
+  lyrics: string | null;
+  style: ImageStyle | null;
+  genre: Genre | null;
+  aspectRatio: AspectRatio | null;
+  durationSec: number | null;
+  width: number | null;
+  height: number | null;
+  /** Bar heights from 0 to 100. */
+  waveform: number[] | null;
+  createdAt: string;
+};
+export type DocumentStatus = 'processing' | 'ready' | 'failed';
+export type Document = {
+  id: string;
+  revision: number;
+  jobId: string;
+  fileName: string;
+  sizeBytes: number;
+  /** 0 until the document is ready. */
+  pageCount: number;
+  status: DocumentStatus;
+  error: ErrorCode | null;
+  createdAt: string;
+};
+export type Transcript = {
+  id: string;
+  revision: number;
+  title: string;
+  /** An ISO 639 code, if the provider reported one. */
+  language: string | null;
+  durationSec: number;
+  /** The audio, as M4A. */
+  remoteUrl: string;
+  /** Bar heights from 0 to 100. */
+  waveform: number[];
+  /** The first words of the transcript. */
+  preview: string;
+  createdAt: string;
+};
+export type EntityType =
+  'character' | 'conversation' | 'message' | 'job' | 'media' | 'document' | 'transcript';
+export type Tombstone = {
+  type: EntityType;
+  id: string;
+  revision: number;
+};
+export type SyncResponse = {
+  cursor: string;
+  hasMore: boolean;
+  isFullSync: boolean;
+  user: User;
+  quota: Quota;
+  characters: Character[];
+  conversations: Conversation[];
+  jobs: Job[];
+  media: MediaItem[];
+  documents: Document[];
+  transcripts: Transcript[];
+  tombstones: Tombstone[];
+};
 export type HealthResponse = {
   status: 'ok';
 };
-export type VoiceId = 'sage' | 'breeze' | 'atlas' | 'spark' | 'river' | 'ember';
 export type Voice = {
   id: VoiceId;
   name: string;
@@ -651,10 +818,14 @@ export type SearchResult = {
 export type SearchResults = {
   items: SearchResult[];
 };
-export type CreateDocumentRequest = {
-  /** The ID of both the document and its first job. */
+export type ReportTargetType = 'message' | 'media';
+export type ReportReason = 'offensive' | 'sexual' | 'dangerous' | 'inaccurate' | 'other';
+export type CreateReportRequest = {
   id: string;
-  file: Blob;
+  targetType: ReportTargetType;
+  targetId: string;
+  reason?: ReportReason;
+  comment?: string;
 };
 export type SignInCodeRequest = {
   email: string;
@@ -664,56 +835,14 @@ export type VerifyPurchaseRequest = {
   store: Store;
   receipt: string;
 };
-export type CharacterCategory = 'study' | 'writing' | 'work' | 'life' | 'fun';
-export type AvatarIcon =
-  | 'book-open'
-  | 'brain'
-  | 'briefcase'
-  | 'calendar-check'
-  | 'chef-hat'
-  | 'code'
-  | 'compass'
-  | 'dices'
-  | 'drama'
-  | 'dumbbell'
-  | 'feather'
-  | 'graduation-cap'
-  | 'landmark'
-  | 'languages'
-  | 'leaf'
-  | 'lightbulb'
-  | 'megaphone'
-  | 'music'
-  | 'piggy-bank'
-  | 'rocket'
-  | 'scale'
-  | 'search'
-  | 'sigma'
-  | 'smile'
-  | 'sparkles'
-  | 'wrench';
-export type AvatarColor =
-  'amber' | 'green' | 'indigo' | 'orange' | 'pink' | 'purple' | 'rose' | 'sky' | 'teal';
-export type Character = {
+export type CreateDocumentRequest = {
+  /** The ID of both the document and its first job. */
   id: string;
-  revision: number;
-  ownerId: string | null;
-  name: string;
-  description: string;
-  category: CharacterCategory | null;
-  avatarUrl: string | null;
-  avatarPhotoId: string | null;
-  avatarIcon: AvatarIcon;
-  avatarColor: AvatarColor;
-  persona: string;
-  greeting: string;
-  suggestions: string[];
-  voiceId: VoiceId;
-  language: string | null;
-  isBuiltIn: boolean;
-  isDefault: boolean;
-  sortIndex: number;
-  updatedAt: string;
+  file: Blob;
+};
+export type ExportLink = {
+  url: string;
+  fileName: string;
 };
 export type CreateCharacterRequest = {
   name: string;
@@ -757,55 +886,11 @@ export type CreateTranscriptRequest = {
   /** Transcribe, and charge for, only this many minutes from the start. */
   maxMinutes?: number | null;
 };
-export type MediaType = 'image' | 'video' | 'song';
-export type MediaItem = {
-  id: string;
-  revision: number;
-  jobId: string | null;
-  type: MediaType;
-  remoteUrl: string;
-  mimeType: string;
-  thumbnailUrl: string | null;
-  /** A base64 ThumbHash of the image or video. */
-  thumbhash: string | null;
-  title: string | null;
-  prompt: string;
-  lyrics: string | null;
-  style: ImageStyle | null;
-  genre: Genre | null;
-  aspectRatio: AspectRatio | null;
-  durationSec: number | null;
-  width: number | null;
-  height: number | null;
-  /** Bar heights from 0 to 100. */
-  waveform: number[] | null;
-  createdAt: string;
-};
-export type EntityType =
-  'character' | 'conversation' | 'message' | 'job' | 'media' | 'document' | 'transcript';
-export type Tombstone = {
-  type: EntityType;
-  id: string;
-  revision: number;
-};
 export type AppStoreNotification = {
   signedPayload: string;
 };
 export type VoicePreview = {
   url: string;
-};
-export type DocumentStatus = 'processing' | 'ready' | 'failed';
-export type Document = {
-  id: string;
-  revision: number;
-  jobId: string;
-  fileName: string;
-  sizeBytes: number;
-  /** 0 until the document is ready. */
-  pageCount: number;
-  status: DocumentStatus;
-  error: ErrorCode | null;
-  createdAt: string;
 };
 export type PubSubMessage = {
   data: string;
@@ -829,21 +914,6 @@ export type RetryJobRequest = {
 export type CopyPhotoRequest = {
   /** The ID of the new photo. */
   id: string;
-};
-export type Transcript = {
-  id: string;
-  revision: number;
-  title: string;
-  /** An ISO 639 code, if the provider reported one. */
-  language: string | null;
-  durationSec: number;
-  /** The audio, as M4A. */
-  remoteUrl: string;
-  /** Bar heights from 0 to 100. */
-  waveform: number[];
-  /** The first words of the transcript. */
-  preview: string;
-  createdAt: string;
 };
 export type RenameTranscriptRequest = {
   title: string;
@@ -884,6 +954,7 @@ export type DocumentPage = {
   imageUrl: string | null;
 };
 export const {
+  useGetChangesQuery,
   useGetReadinessQuery,
   useListVoicesQuery,
   useGetHealthQuery,

@@ -24,6 +24,8 @@ async function generateApi(): Promise<void> {
       outputFile: './src/api/generated.ts',
       exportName: 'api',
       encodePathParams: true,
+      flattenArg: true,
+      hooks: { queries: true, lazyQueries: false, mutations: false },
       useUnknown: true,
     });
   } finally {

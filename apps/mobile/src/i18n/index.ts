@@ -1,5 +1,5 @@
 export { countDaysSince, type Formatters } from './formatters';
-export { activateLanguage, i18n } from './instance';
+export { activateLanguage, getActiveLanguage, i18n } from './instance';
 export {
   DEFAULT_LANGUAGE,
   findLanguage,
@@ -9,6 +9,6 @@ export {
   type LanguageTag,
 } from './languages';
 export { resolveLanguage } from './resolveLanguage';
-export { countCodePoints, normalizeForSearch } from './text';
+export { APP_NAME, countCodePoints, normalizeForSearch, PRO_PLAN_NAME } from './text';
 export { useErrorMessage } from './useErrorMessage';
 export { useFormatters } from './useFormatters';

@@ -1,10 +1,17 @@
-// Hermes has no `Intl.PluralRules`, which i18next needs to choose a plural form.
+// i18next needs `Intl.PluralRules`, whose polyfill needs `Intl.Locale`. Hermes has neither.
+import '@formatjs/intl-locale/polyfill-force.js';
 import '@formatjs/intl-pluralrules/polyfill-force.js';
 
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { DEFAULT_LANGUAGE, type LanguageTag } from './languages';
+import {
+  DEFAULT_LANGUAGE,
+  findLanguage,
+  type Language,
+  LANGUAGES,
+  type LanguageTag,
+} from './languages';
 import { PLURAL_RULE_LOADERS, TRANSLATION_LOADERS } from './loaders';
 import english from './locales/en.json';
 
@@ -32,4 +39,8 @@ export async function activateLanguage(tag: LanguageTag): Promise<void> {
   PLURAL_RULE_LOADERS[tag]();
   i18n.addResourceBundle(tag, 'translation', TRANSLATION_LOADERS[tag]());
   await i18n.changeLanguage(tag);
+}
+
+export function getActiveLanguage(): Language {
+  return findLanguage(i18n.language) ?? LANGUAGES[0];
 }

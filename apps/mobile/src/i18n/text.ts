@@ -11,3 +11,7 @@ export function normalizeForSearch(text: string): string {
     .toLowerCase()
     .trim();
 }
+
+/** Product names are the same in every language. */
+export const APP_NAME = 'Octavo';
+export const PRO_PLAN_NAME = 'Octavo Pro';

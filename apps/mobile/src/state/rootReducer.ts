@@ -24,11 +24,10 @@ const combinedReducer = combineSlices(
   recorderSlice,
   recordingsSlice,
   sessionSlice,
-  syncSlice
-  // Feature slices
+  syncSlice,
   answerStreamsSlice,
   chatOptionsSlice,
-  threadsSlice,
+  threadsSlice
 );
 
 export type RootState = ReturnType<typeof combinedReducer>;

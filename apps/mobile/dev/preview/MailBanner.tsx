@@ -1,0 +1,21 @@
+import { useState } from 'react';
+
+import { findSignInCode, useInbox } from './useInbox';
+
+/** Shows sign-in mail that arrives while the page is open, where there is no room for the panel. */
+export function MailBanner() {
+  const inbox = useInbox();
+  const [seenCount, setSeenCount] = useState<number | null>(null);
+  if (inbox && seenCount === null) setSeenCount(inbox.length);
+
+  const newestMail = inbox?.[0];
+  if (!inbox || !newestMail || seenCount === null || inbox.length <= seenCount) return null;
+  return (
+    <aside className="mail-banner" dir="ltr">
+      <span>
+        Mail: sign-in code <strong>{findSignInCode(newestMail)}</strong>
+      </span>
+      <button onClick={() => setSeenCount(inbox.length)}>Dismiss</button>
+    </aside>
+  );
+}

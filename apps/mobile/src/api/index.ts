@@ -1,0 +1,3 @@
+export { ApiError, type ApiErrorCode, hasErrorCode, isHandledError, toApiError } from './ApiError';
+export { type ApiClient, type ApiClientDelegate, createApiClient } from './client';
+export * from './generated';

@@ -1,0 +1,3 @@
+export { CodeForm } from './CodeForm';
+export { EmailForm } from './EmailForm';
+export { ProviderButtons } from './ProviderButtons';

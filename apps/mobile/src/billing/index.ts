@@ -1,0 +1,9 @@
+export { AccountCard } from './AccountCard';
+export { BenefitsTable } from './BenefitsTable';
+export { ManageSubscriptionRow } from './ManageSubscriptionRow';
+export { PaywallHero } from './PaywallHero';
+export { PlanPicker } from './PlanPicker';
+export { PurchaseFooter } from './PurchaseFooter';
+export { usePlans } from './usePlans';
+export { usePurchase } from './usePurchase';
+export { useTransactionRecovery } from './useTransactionRecovery';

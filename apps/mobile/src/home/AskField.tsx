@@ -1,0 +1,86 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Mic from 'lucide-react-native/icons/mic';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, IconButton, Input, radii, spacing, useTheme } from '../design';
+import { selectIsOffline, useAppSelector } from '../state';
+
+interface AskFieldProps {
+  onSubmit: (question: string) => void;
+  onDictate: () => void;
+}
+
+export function AskField({ onSubmit, onDictate }: AskFieldProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isOffline = useAppSelector(selectIsOffline);
+  const [text, setText] = useState('');
+  const [isFocused, setIsFocused] = useState(false);
+  const question = text.trim();
+
+  function handleSubmit(): void {
+    if (question === '' || isOffline) return;
+    onSubmit(question);
+    setText('');
+  }
+
+  return (
+    <View
+      style={[
+        styles.field,
+        { backgroundColor: colors.surface, borderColor: isFocused ? colors.accent : colors.border },
+      ]}
+    >
+      <Icon icon={Sparkles} color="accent" />
+      <Input
+        testID="ask-input"
+        aria-label={t('home.ask')}
+        placeholder={t('home.ask')}
+        value={text}
+        enterKeyHint="send"
+        style={styles.input}
+        onChangeText={setText}
+        onSubmitEditing={handleSubmit}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+      />
+      {question === '' ? (
+        <IconButton
+          testID="ask-dictate"
+          icon={Mic}
+          color="textMuted"
+          label={t('home.dictate')}
+          isDisabled={isOffline}
+          onPress={onDictate}
+        />
+      ) : (
+        <IconButton
+          testID="ask-send"
+          icon={ArrowUp}
+          color="onAccent"
+          fill="accent"
+          size={36}
+          label={t('home.send')}
+          isDisabled={isOffline}
+          onPress={handleSubmit}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingStart: spacing.lg,
+    paddingEnd: spacing.xs,
+    borderWidth: 1,
+    borderRadius: radii.full,
+  },
+  input: { flex: 1, minHeight: 48 },
+});

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, EmptyState, ErrorState, SkeletonRows, Text } from '../design';
+import { useErrorMessage } from '../i18n';
+import {
+  selectHasSynced,
+  selectSyncErrorCode,
+  syncNow,
+  useAppDispatch,
+  useAppSelector,
+} from '../state';
+
+interface RecentSectionProps {
+  isEmpty: boolean;
+  onSeeAll: () => void;
+  children: ReactNode;
+}
+
+/** Frames the user's latest results, or shows why there are none. */
+export function RecentSection({ isEmpty, onSeeAll, children }: RecentSectionProps) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const dispatch = useAppDispatch();
+  const hasSynced = useAppSelector(selectHasSynced);
+  const syncErrorCode = useAppSelector(selectSyncErrorCode);
+
+  if (!isEmpty) {
+    return (
+      <View testID="home-recent">
+        <View style={styles.header}>
+          <Text role="heading" variant="subheading" style={styles.title}>
+            {t('home.recent')}
+          </Text>
+          <Button
+            testID="home-see-all"
+            variant="text"
+            size="small"
+            label={t('common.seeAll')}
+            onPress={onSeeAll}
+          />
+        </View>
+        {children}
+      </View>
+    );
+  }
+  if (hasSynced) return <EmptyState testID="home-empty" message={t('home.empty')} />;
+  if (!syncErrorCode) return <SkeletonRows rowCount={2} />;
+  return (
+    <ErrorState message={getErrorMessage(syncErrorCode)} onRetry={() => void dispatch(syncNow())} />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', marginTop: -8 },
+  title: { flex: 1 },
+});

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, type ToolName, ToolTile } from '../design';
+import { selectIsPro, useAppSelector } from '../state';
+import { useTextRelativeWidth } from './useTextRelativeWidth';
+
+const FOUR_COLUMN_MIN_WIDTH = 300;
+
+/** Shows one tile for each entry of `actions`, in the order of the entries. */
+export function ToolGrid({ actions }: { actions: Partial<Record<ToolName, () => void>> }) {
+  const { t } = useTranslation();
+  const isPro = useAppSelector(selectIsPro);
+  const width = useTextRelativeWidth() >= FOUR_COLUMN_MIN_WIDTH ? '25%' : '50%';
+
+  return (
+    <View style={styles.grid}>
+      {(Object.keys(actions) as ToolName[]).map(tool => (
+        <ToolTile
+          key={tool}
+          testID={`tool-${tool}`}
+          tool={tool}
+          label={t(`tools.${tool}`)}
+          badge={tool === 'video' && !isPro ? t('common.pro') : undefined}
+          style={{ width }}
+          onPress={actions[tool]}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 14, marginHorizontal: -spacing.xs },
+});

@@ -1,0 +1,49 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { CodeScreen } from '../screens/CodeScreen';
+import { LanguageScreen } from '../screens/LanguageScreen';
+import { PaywallScreen } from '../screens/PaywallScreen';
+import { PersonalInstructionsScreen } from '../screens/PersonalInstructionsScreen';
+import { PrivacyScreen } from '../screens/PrivacyScreen';
+import { RecorderScreen } from '../screens/RecorderScreen';
+import { WelcomeScreen } from '../screens/WelcomeScreen';
+import { type RootState, selectIsSignedIn, selectLanguage, useAppSelector } from '../state';
+import { TabNavigator } from './TabNavigator';
+import type { RootStackParamList } from './types';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+function selectPhase(state: RootState): 'firstLaunch' | 'signedOut' | 'signedIn' {
+  if (selectIsSignedIn(state)) return 'signedIn';
+  return selectLanguage(state) ? 'signedOut' : 'firstLaunch';
+}
+
+export function RootNavigator() {
+  const phase = useAppSelector(selectPhase);
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {phase === 'signedOut' && (
+        <Stack.Group>
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          <Stack.Screen name="Code" component={CodeScreen} />
+        </Stack.Group>
+      )}
+      {phase === 'signedIn' && (
+        <Stack.Group>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen
+            name="Paywall"
+            component={PaywallScreen}
+            options={{ animation: 'slide_from_bottom' }}
+          />
+          <Stack.Screen name="Privacy" component={PrivacyScreen} />
+          <Stack.Screen name="PersonalInstructions" component={PersonalInstructionsScreen} />
+          <Stack.Screen name="Recorder" component={RecorderScreen} />
+        </Stack.Group>
+      )}
+      {/* Every phase has this screen; the key removes it from the stack when the phase changes. */}
+      <Stack.Screen name="Language" component={LanguageScreen} navigationKey={phase} />
+    </Stack.Navigator>
+  );
+}

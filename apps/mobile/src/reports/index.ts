@@ -1,0 +1,1 @@
+export { ReportSheet, type ReportTarget } from './ReportSheet';

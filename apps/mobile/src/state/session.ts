@@ -1,0 +1,81 @@
+import { api, type User } from '../api';
+import { changesReceived } from './changes';
+import { applyLanguage } from './language';
+import {
+  readPreferences,
+  readSnapshot,
+  savePreferences,
+  saveSnapshot,
+  STORAGE_KEYS,
+} from './persistence';
+import { preferencesChanged } from './preferencesSlice';
+import { slicesRestored } from './rootReducer';
+import { sessionEnded, sessionStarted } from './sessionSlice';
+import type { AppThunk } from './thunk';
+
+/** Loads what the previous launch stored. It makes no request, so it also works offline. */
+export function restoreSession(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services: { keyValueStorage, secureStorage } }) => {
+    const [preferences, token, snapshot] = await Promise.all([
+      readPreferences(keyValueStorage),
+      secureStorage.getItem(STORAGE_KEYS.token),
+      readSnapshot(keyValueStorage),
+    ]);
+    if (preferences) dispatch(preferencesChanged(preferences));
+    if (token) dispatch(sessionStarted(token));
+    if (token && snapshot) dispatch(slicesRestored(snapshot.slices));
+    await dispatch(applyLanguage());
+  };
+}
+
+function clearAccountData(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services }) => {
+    await Promise.all([services.keyValueStorage.clear(), services.files.clear()]);
+    await dispatch(savePreferences());
+  };
+}
+
+function resetSession(): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { apiClient, services }) => {
+    apiClient.abortAll();
+    dispatch(sessionEnded());
+    dispatch(api.util.resetApiState());
+    return services.secureStorage.clear();
+  };
+}
+
+export function startSession({
+  token,
+  user,
+}: {
+  token: string;
+  user: User;
+}): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services }) => {
+    const snapshot = await readSnapshot(services.keyValueStorage);
+    const isSameAccount = snapshot?.userId === user.id;
+    if (snapshot && !isSameAccount) await dispatch(clearAccountData());
+    await services.secureStorage.setItem(STORAGE_KEYS.token, token);
+    dispatch(sessionStarted(token));
+    if (isSameAccount) dispatch(slicesRestored(snapshot.slices));
+    dispatch(changesReceived({ user }));
+    await dispatch(saveSnapshot());
+  };
+}
+
+/** Resets the state and deletes the account's token, cached data and files from the device. */
+export function endSession(): AppThunk<Promise<void>> {
+  return async dispatch => {
+    await Promise.all([dispatch(resetSession()), dispatch(clearAccountData())]);
+  };
+}
+
+/**
+ * Ends a session that the server no longer accepts. The user got no warning, so the snapshot and
+ * the files stay until the next sign-in, which restores them for this account or deletes them.
+ */
+export function expireSession(): AppThunk<Promise<void>> {
+  return async dispatch => {
+    await Promise.all([dispatch(saveSnapshot()), dispatch(resetSession())]);
+  };
+}

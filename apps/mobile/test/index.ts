@@ -1,0 +1,5 @@
+export * from './createTestStore';
+export * from './factories';
+export * from './fakeApi';
+export * from './fakeServices';
+export * from './renderScreen';

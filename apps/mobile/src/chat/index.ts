@@ -1,0 +1,2 @@
+export { ChatList } from './list/ChatList';
+export { ConversationRow } from './list/ConversationRow';

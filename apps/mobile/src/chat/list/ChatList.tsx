@@ -1,0 +1,133 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  EmptyState,
+  ErrorState,
+  SearchField,
+  SectionLabel,
+  SkeletonRows,
+  spacing,
+} from '../../design';
+import { useErrorMessage } from '../../i18n';
+import {
+  selectHasSynced,
+  selectSyncErrorCode,
+  selectVisibleConversations,
+  syncNow,
+  useAppDispatch,
+  useAppSelector,
+} from '../../state';
+import { useSelection } from '../useSelection';
+import { ConversationMenu } from './ConversationMenu';
+import { filterConversations, groupConversations, type ChatListItem } from './groupConversations';
+import { SwipeableConversationRow } from './SwipeableConversationRow';
+import { useConversationDeletion } from './useConversationDeletion';
+
+function ChatListPlaceholder() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const getErrorMessage = useErrorMessage();
+  const hasSynced = useAppSelector(selectHasSynced);
+  const errorCode = useAppSelector(selectSyncErrorCode);
+  if (hasSynced) {
+    return (
+      <EmptyState
+        testID="chat-list-empty"
+        tools={['pdf', 'chat', 'characters']}
+        message={t('chatList.empty')}
+        action={{
+          label: t('chat.newChat'),
+          icon: SquarePen,
+          variant: 'secondary',
+          onPress: () => navigation.navigate('Chat'),
+        }}
+      />
+    );
+  }
+  if (errorCode)
+    return (
+      <ErrorState message={getErrorMessage(errorCode)} onRetry={() => void dispatch(syncNow())} />
+    );
+  return (
+    <View style={styles.inset}>
+      <SkeletonRows />
+    </View>
+  );
+}
+
+export function ChatList() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const conversations = useAppSelector(selectVisibleConversations);
+  const deleteConversation = useConversationDeletion();
+  const menu = useSelection<string>();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+  const items = useMemo(
+    () => groupConversations(filterConversations(conversations, deferredQuery)),
+    [conversations, deferredQuery]
+  );
+
+  function handleRefresh() {
+    setIsRefreshing(true);
+    void dispatch(syncNow()).then(() => setIsRefreshing(false));
+  }
+
+  const renderItem = ({ item }: { item: ChatListItem }) =>
+    typeof item === 'string' ? (
+      <SectionLabel style={[styles.inset, styles.sectionLabel]}>
+        {t(`chatList.sections.${item}`)}
+      </SectionLabel>
+    ) : (
+      <SwipeableConversationRow
+        conversation={item}
+        onDelete={deleteConversation}
+        onMenuRequest={menu.open}
+      />
+    );
+
+  if (conversations.length === 0) return <ChatListPlaceholder />;
+  return (
+    <>
+      <View style={styles.inset}>
+        <SearchField
+          testID="chat-search"
+          value={query}
+          placeholder={t('chatList.search')}
+          onChangeText={setQuery}
+        />
+      </View>
+      <FlashList
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={item => (typeof item === 'string' ? item : item.id)}
+        getItemType={item => typeof item}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={
+          <EmptyState tools={['pdf', 'chat', 'characters']} message={t('chatList.noMatches')} />
+        }
+        refreshing={isRefreshing}
+        onRefresh={handleRefresh}
+      />
+      <ConversationMenu
+        {...menu.modalProps}
+        conversation={conversations.find(({ id }) => id === menu.item)}
+        onDelete={deleteConversation}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: { paddingHorizontal: spacing.screen },
+  sectionLabel: { paddingTop: spacing.lg, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TextField } from '../../design';
+import {
+  generationDraftChanged,
+  selectGenerationDrafts,
+  useAppDispatch,
+  useAppSelector,
+  type GenerationTool,
+} from '../../state';
+import { isTooLong, MAX_PROMPT_CODE_POINTS } from './draftRules';
+
+interface PromptFieldProps {
+  tool: GenerationTool;
+  label: string;
+  /** Shows the error for an empty prompt. */
+  isRequired: boolean;
+  footer?: ReactNode;
+}
+
+export function PromptField({ tool, label, isRequired, footer }: PromptFieldProps) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const prompt = useAppSelector(state => selectGenerationDrafts(state)[tool].prompt);
+  const max = MAX_PROMPT_CODE_POINTS[tool];
+  const emptyError = isRequired && prompt.trim() === '' ? t('create.promptRequired') : null;
+  return (
+    <TextField
+      testID="create-prompt"
+      label={label}
+      placeholder={label}
+      isLabelHidden
+      multiline
+      value={prompt}
+      maxCodePoints={max}
+      error={isTooLong(prompt, max) ? t('common.tooLong', { max }) : emptyError}
+      footer={footer}
+      onChangeText={text => dispatch(generationDraftChanged({ [tool]: { prompt: text } }))}
+    />
+  );
+}

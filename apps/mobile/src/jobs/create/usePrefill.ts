@@ -1,0 +1,95 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '../../design';
+import { useLatest } from '../../device';
+import type { CreateParams } from '../../navigation/types';
+import {
+  EMPTY_DRAFTS,
+  generationDraftChanged,
+  generationToolSelected,
+  selectGenerationDrafts,
+  selectJobs,
+  useAppDispatch,
+  type AppThunk,
+  type DraftChanges,
+  type GenerationTool,
+  type SourceImage,
+} from '../../state';
+import {
+  findClosestAspectRatio,
+  IMAGE_ASPECT_RATIOS,
+  parseAspectRatio,
+  VIDEO_ASPECT_RATIOS,
+} from '../aspectRatios';
+import { MAX_PROMPT_CODE_POINTS } from './draftRules';
+import { STYLE_PRESETS } from './stylePresets';
+
+export function hasPrefill(params: CreateParams | undefined): boolean {
+  return params?.prompt !== undefined || params?.sourceMediaId !== undefined;
+}
+
+function buildDraft(tool: GenerationTool, params: CreateParams): DraftChanges {
+  const prompt = Array.from(params.prompt ?? '')
+    .slice(0, MAX_PROMPT_CODE_POINTS[tool])
+    .join('');
+  const source: SourceImage | null = params.sourceMediaId
+    ? { type: 'media', mediaId: params.sourceMediaId }
+    : null;
+  const aspectRatio = IMAGE_ASPECT_RATIOS.find(option => option === params.aspectRatio) ?? '1:1';
+  switch (tool) {
+    case 'image': {
+      const style = STYLE_PRESETS.find(preset => preset.style === params.style)?.style ?? null;
+      return { image: { prompt, source, aspectRatio, style } };
+    }
+    case 'video':
+      return {
+        video: {
+          prompt,
+          source,
+          aspectRatio: findClosestAspectRatio(VIDEO_ASPECT_RATIOS, parseAspectRatio(aspectRatio)),
+        },
+      };
+    case 'music':
+      return { music: { ...EMPTY_DRAFTS.music, prompt } };
+  }
+}
+
+/** Applies `params`, and returns the change that restores an unsubmitted draft that they replaced. */
+function applyParams(params: CreateParams): AppThunk<DraftChanges | null> {
+  return (dispatch, getState) => {
+    const tool = params.tool ?? 'image';
+    const previousDraft = selectGenerationDrafts(getState())[tool];
+    dispatch(generationToolSelected(tool));
+    if (!hasPrefill(params)) return null;
+    dispatch(generationDraftChanged(buildDraft(tool, params)));
+
+    const prompt = previousDraft.prompt.trim();
+    const isKept =
+      prompt === '' ||
+      prompt === params.prompt ||
+      selectJobs(getState()).some(job => job.input.prompt === prompt);
+    return isKept ? null : { [tool]: previousDraft };
+  };
+}
+
+/** Fills the form from the route's params, and offers Undo when that replaces typed text. */
+export function usePrefill(params: CreateParams | undefined): void {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const offerUndo = useLatest((restoration: DraftChanges) =>
+    showToast({
+      message: t('create.draftReplaced'),
+      action: {
+        label: t('common.undo'),
+        onPress: () => dispatch(generationDraftChanged(restoration)),
+      },
+    })
+  );
+
+  useEffect(() => {
+    const restoration = params && dispatch(applyParams(params));
+    if (restoration) offerUndo.current(restoration);
+  }, [dispatch, offerUndo, params]);
+}

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../../design';
+import type { UrlRefresh } from '../../device';
+import { selectIsOffline, useAppSelector } from '../../state';
+
+/** Offers Retry for a file that failed to load. Offline, the banner already gives the reason. */
+export function LoadFailureNotice({ urlRefresh }: { urlRefresh: UrlRefresh }) {
+  const { t } = useTranslation();
+  const isOffline = useAppSelector(selectIsOffline);
+  if (!urlRefresh.hasFailed || isOffline) return null;
+  return (
+    <Notice
+      testID="media-load-error"
+      tone="danger"
+      message={t('media.loadFailed')}
+      action={{ label: t('common.retry'), onPress: urlRefresh.retry }}
+    />
+  );
+}

@@ -44,7 +44,7 @@ async def get_fault_config(request: web.Request) -> web.Response:
 
 
 @routes.put("/fault-config")
-async def set_fault_config(request: web.Request) -> web.Response:
+async def set_fault_config(request: web.Request) -> web.StreamResponse:
     try:
         get_state(request).fault_config = FaultConfig.model_validate_json(await request.read())
     except ValidationError as error:

@@ -1,5 +1,5 @@
 import asyncio
-from collections.abc import Collection
+from collections.abc import Sequence
 
 from aiohttp import web
 
@@ -13,7 +13,7 @@ def drop_connection(request: web.Request) -> None:
 
 
 async def apply_faults(
-    request: web.Request, custom_modes: Collection[FailureMode] = (), is_delayed: bool = True
+    request: web.Request, custom_modes: Sequence[FailureMode] = (), is_delayed: bool = True
 ) -> FailureMode | None:
     """Apply the configured delay and failure to `request`.
 

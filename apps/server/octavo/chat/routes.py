@@ -1,7 +1,8 @@
+from typing import cast
 from uuid import UUID
 
 from apiflask import APIBlueprint
-from flask import Response
+from flask import Flask, Response
 
 from octavo.accounts.auth import auth, get_current_user
 from octavo.chat import answers, conversations, deletion, history
@@ -23,7 +24,7 @@ from octavo.errors import ApiError, ErrorCode
 from octavo.revisions import Tombstone, TombstoneSchema
 
 blueprint = APIBlueprint("chat", __name__)
-blueprint.record_once(lambda state: init_answer_streams(state.app))
+blueprint.record_once(lambda state: init_answer_streams(cast(Flask, state.app)))
 
 
 @blueprint.post("/chat")

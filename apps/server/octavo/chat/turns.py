@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, exists, select
+from sqlalchemy import Uuid, bindparam, exists, select
 
 from octavo.accounts.models import User
 from octavo.characters.service import get_character
@@ -26,8 +26,9 @@ from octavo.transcripts.models import Transcript
 
 GENERATED_TITLE_LENGTH = 60
 
-_user_id, _message_id = bindparam("user_id"), bindparam("message_id")
-_conversation_id = bindparam("conversation_id")
+_user_id = bindparam("user_id", type_=Uuid())
+_message_id = bindparam("message_id", type_=Uuid())
+_conversation_id = bindparam("conversation_id", type_=Uuid())
 # One round trip, built once, because it precedes every first token.
 _SELECT_REQUEST_STATE = (
     select(

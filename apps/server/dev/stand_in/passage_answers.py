@@ -32,7 +32,9 @@ def write_passage_answer(prompt: ChatPrompt) -> str | None:
     if not prompt.last_text.startswith(QUOTED_DATA_HEADING):
         return None
     _, quoted_json, request_text = prompt.last_text.split("\n", maxsplit=2)
-    passages = [quotes for item in json.loads(quoted_json) if (quotes := _read_quotes(item))]
+    passages = [
+        quotes for item in json.loads(quoted_json) for quotes in _read_passages(item) if quotes
+    ]
     if not passages:
         return "I couldn't find that in the source."
     main_quotes = [min(quotes, key=_measure_awkwardness) for quotes in passages]
@@ -50,12 +52,13 @@ def write_passage_answer(prompt: ChatPrompt) -> str | None:
     return _answer_question(question, passages)
 
 
-def _read_quotes(item: dict[str, str]) -> list[Quote]:
+def _read_passages(item: dict[str, str]) -> list[list[Quote]]:
+    """Return the sentences of each passage. Every line of a section summary is one passage."""
     if "sectionSummary" in item:
-        return [Quote(*parts) for parts in CITED_LINE.findall(item["sectionSummary"])]
+        return [[Quote(*parts)] for parts in CITED_LINE.findall(item["sectionSummary"])]
     sentences = SENTENCE_BOUNDARY.split(MARKDOWN_CHARACTER.sub("", item["text"]))
     texts = (sentence.strip()[:MAX_SENTENCE_LENGTH] for sentence in sentences)
-    return [Quote(text, item["citation"]) for text in texts if text]
+    return [[Quote(text, item["citation"]) for text in texts if text]]
 
 
 def _measure_awkwardness(quote: Quote) -> tuple[bool, int]:

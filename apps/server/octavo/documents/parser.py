@@ -3,17 +3,16 @@
 import json
 import logging
 import subprocess
-import sys
 from pathlib import Path
 
 from octavo.documents.pdf.limits import MAX_PAGE_COUNT, ExitCode
 from octavo.errors import ApiError, ErrorCode
+from octavo.subprocesses import run_module
 
 EXTRACTION_TIMEOUT_SECONDS = 120
 RENDERING_TIMEOUT_SECONDS = 15
 
-PARSER_COMMAND = (sys.executable, "-m", "octavo.documents.pdf")
-_PACKAGE_PARENT_DIRECTORY = Path(__file__).parents[2]
+PARSER_MODULE = "octavo.documents.pdf"
 
 logger = logging.getLogger(__name__)
 
@@ -30,17 +29,7 @@ def render_page_image(path: Path, page: int) -> bytes:
 
 def _run_parser(arguments: list[str], timeout_seconds: float) -> bytes:
     try:
-        result = subprocess.run(
-            [*PARSER_COMMAND, *arguments],
-            stdout=subprocess.PIPE,
-            # Parser warnings can quote the document, and logs hold no user content.
-            stderr=subprocess.DEVNULL,
-            timeout=timeout_seconds,
-            cwd=_PACKAGE_PARENT_DIRECTORY,
-            # The process parses untrusted input, so it receives none of the server's secrets.
-            env={"OPENBLAS_NUM_THREADS": "1"},
-            check=False,
-        )
+        result = run_module(PARSER_MODULE, arguments, timeout_seconds)
     except subprocess.TimeoutExpired as error:
         message = f"the PDF parser exceeded timeout_seconds={timeout_seconds}"
         raise ApiError(ErrorCode.TIMEOUT, message) from error
@@ -49,6 +38,7 @@ def _run_parser(arguments: list[str], timeout_seconds: float) -> bytes:
     if result.returncode == ExitCode.TOO_LONG:
         raise ApiError(ErrorCode.PDF_TOO_MANY_PAGES, details={"maxPageCount": MAX_PAGE_COUNT})
     if result.returncode != 0:
+        # stderr is not logged, because parser warnings can quote the document.
         logger.warning("The PDF parser exited with returncode=%d", result.returncode)
-        raise ApiError(ErrorCode.CORRUPT_FILE)
+        raise ApiError(ErrorCode.FILE_DAMAGED)
     return result.stdout

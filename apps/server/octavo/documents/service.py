@@ -1,8 +1,6 @@
 """Upload and deletion of documents."""
 
 import os
-import unicodedata
-from urllib.parse import unquote
 from uuid import UUID
 
 from werkzeug.datastructures import FileStorage
@@ -13,30 +11,16 @@ from octavo.database import db
 from octavo.documents.files import build_pdf_key, delete_files
 from octavo.documents.models import Document, DocumentStatus
 from octavo.errors import ApiError, ErrorCode
+from octavo.file_names import get_display_name
 from octavo.jobs.models import Job, JobType
-from octavo.jobs.service import (
-    JobRequest,
-    cancel_job,
-    detach_result,
-    find_submitted_job,
-    submit_job,
-)
+from octavo.jobs.results import delete_result
+from octavo.jobs.service import JobRequest, cancel_job, find_submitted_job, submit_job
 from octavo.retrieval.indexing import delete_index
 from octavo.retrieval.sources import Source, SourceKind
-from octavo.revisions import (
-    EntityType,
-    Tombstone,
-    find_owned_row,
-    find_tombstone,
-    get_owned_row,
-    increment_revision,
-    record_tombstone,
-)
-from octavo.schemas import remove_unstorable_characters
+from octavo.revisions import EntityType, Tombstone, find_owned_row
 from octavo.services import get_services
 
 MAX_DOCUMENT_MB = 20
-MAX_FILE_NAME_LENGTH = 200
 DEFAULT_FILE_NAME = "document.pdf"
 
 _PDF_SIGNATURE = b"%PDF-"
@@ -60,7 +44,8 @@ def submit_document(user: User, document_id: UUID, file: FileStorage) -> Job:
     get_services().storage.upload_stream(key, file.stream, "application/pdf")
 
     job_input = {"document_id": str(document_id), "size_bytes": size_bytes}
-    request = JobRequest(document_id, JobType.DOCUMENT, _clean_file_name(file.filename), job_input)
+    file_name = get_display_name(file) or DEFAULT_FILE_NAME
+    request = JobRequest(document_id, JobType.DOCUMENT, file_name, job_input)
     try:
         return submit_job(user, request)
     except ApiError:
@@ -69,25 +54,12 @@ def submit_document(user: User, document_id: UUID, file: FileStorage) -> Job:
         raise
 
 
-def _clean_file_name(uploaded_name: str | None) -> str:
-    # React Native percent-encodes the name, and Apple's file systems decompose its accents.
-    name = unicodedata.normalize("NFC", remove_unstorable_characters(unquote(uploaded_name or "")))
-    return " ".join(name.split())[:MAX_FILE_NAME_LENGTH] or DEFAULT_FILE_NAME
-
-
 def remove_document(user_id: UUID, document_id: UUID) -> Tombstone:
     """Delete the document, its index and its files. One that is still processing is refunded."""
     document = find_owned_row(Document, user_id, document_id)
     if document and document.status is DocumentStatus.PROCESSING:
         cancel_job(user_id, document.job_id)
-
-    revision = increment_revision(user_id)
-    tombstone = find_tombstone(user_id, EntityType.DOCUMENT, document_id)
-    if tombstone is None:
-        db.session.delete(get_owned_row(Document, user_id, document_id))
-        delete_index(Source(user_id, SourceKind.DOCUMENT, document_id))
-        detach_result(user_id, document_id, revision)
-        tombstone = record_tombstone(user_id, EntityType.DOCUMENT, document_id, revision)
-    db.session.commit()
-    delete_files(user_id, document_id)
-    return tombstone
+    source = Source(user_id, SourceKind.DOCUMENT, document_id)
+    return delete_result(
+        Document, EntityType.DOCUMENT, user_id, document_id, lambda: delete_index(source)
+    )

@@ -27,6 +27,8 @@ _UNSPACED_QUESTION_WORD = regex.compile(
     "|ですか|ますか|なぜ|どうして|について|とは|ทำไม|อะไร|อย่างไร|무엇|어떻게"
 )
 _HAN_CHARACTER = regex.compile(r"\p{Han}")
+# Snowball gives an Arabic noun different stems with and without its article.
+_ARABIC_ARTICLE = regex.compile(r"^(?:[وفبك]?ال|لل)(?=...)")
 
 
 def split_words(text: str) -> list[str]:
@@ -76,4 +78,4 @@ class TermAnalyzer:
             return (word, word[0]) if len(word) > 1 and _HAN_CHARACTER.match(word) else (word,)
         if not is_word(word) or fold_text(word) in self._stop_words:
             return ()
-        return (fold_text(self._stemmer.stemWord(word)),)
+        return (fold_text(self._stemmer.stemWord(_ARABIC_ARTICLE.sub("", word))),)

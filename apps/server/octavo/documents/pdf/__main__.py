@@ -1,7 +1,6 @@
 """The PDF process: `extract PATH` prints a JSON array of page texts, `render PATH PAGE` a JPEG."""
 
 import json
-import resource
 import sys
 from pathlib import Path
 
@@ -11,6 +10,7 @@ from pypdfium2.raw import FPDF_ERR_PASSWORD, FPDF_ERR_SECURITY
 from octavo.documents.pdf.extraction import extract_pages
 from octavo.documents.pdf.limits import MAX_MEMORY_BYTES, ExitCode, PdfRejectedError
 from octavo.documents.pdf.rendering import render_page
+from octavo.subprocesses import limit_memory
 
 
 def open_document(path: Path) -> pypdfium2.PdfDocument:
@@ -30,9 +30,7 @@ def run_command(command: str, path: Path, arguments: list[str]) -> bytes:
 
 
 if __name__ == "__main__":
-    # macOS rejects an address space limit.
-    if sys.platform == "linux":
-        resource.setrlimit(resource.RLIMIT_AS, (MAX_MEMORY_BYTES, MAX_MEMORY_BYTES))
+    limit_memory(MAX_MEMORY_BYTES)
     try:
         sys.stdout.buffer.write(run_command(sys.argv[1], Path(sys.argv[2]), sys.argv[3:]))
     except PdfRejectedError as error:

@@ -1,0 +1,57 @@
+from io import BytesIO
+
+import pytest
+from PIL import Image
+
+from dev.sample_pdf import typeset_pdf
+from octavo.documents import parser
+from tests.support.assertions import assert_error
+from tests.support.documents import post_document, process_document
+
+PDF = typeset_pdf([["Tides", "They follow the moon."], ["Winds", "They follow pressure."]])
+
+
+@pytest.fixture
+def pages_path(account, tasks):
+    return f"/documents/{process_document(account, tasks, PDF)['id']}/pages"
+
+
+def test_page_has_its_text(account, pages_path):
+    page = account.client.get(f"{pages_path}/2").json
+
+    assert (page["page"], page["pageCount"]) == (2, 2)
+    assert page["text"] == "Winds\nThey follow pressure."
+
+
+def test_page_image_shows_dark_text_on_white(account, client, pages_path):
+    image_url = account.client.get(f"{pages_path}/1").json["imageUrl"]
+
+    darkest, lightest = Image.open(BytesIO(client.get(image_url).data)).convert("L").getextrema()
+    assert darkest < 20
+    assert lightest == 255
+
+
+def test_page_is_rendered_once(account, pages_path, monkeypatch):
+    account.client.get(f"{pages_path}/1")
+    monkeypatch.setattr(parser, "PARSER_MODULE", "tests.documents.crashing_parser")
+
+    assert account.client.get(f"{pages_path}/1").json["imageUrl"] is not None
+
+
+def test_page_that_fails_to_render_keeps_its_text(account, pages_path, monkeypatch):
+    monkeypatch.setattr(parser, "PARSER_MODULE", "tests.documents.crashing_parser")
+
+    page = account.client.get(f"{pages_path}/1").json
+
+    assert (page["imageUrl"], page["text"]) == (None, "Tides\nThey follow the moon.")
+
+
+@pytest.mark.parametrize("page", [0, 3, 10**12])
+def test_page_out_of_range_is_404(account, pages_path, page):
+    assert_error(account.client.get(f"{pages_path}/{page}"), 404, "not_found")
+
+
+def test_page_of_a_processing_document_is_not_ready(account):
+    document_id = post_document(account, PDF).json["id"]
+
+    assert_error(account.client.get(f"/documents/{document_id}/pages/1"), 409, "document_not_ready")

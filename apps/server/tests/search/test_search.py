@@ -1,0 +1,196 @@
+import uuid
+
+import pytest
+from hypothesis import HealthCheck, given, settings
+from hypothesis import strategies as st
+
+from octavo.media.models import MediaItem, MediaType
+from octavo.search import matching
+from octavo.search_terms import build_search_terms
+from tests.support.assertions import assert_field_error
+from tests.support.documents import insert_document, insert_transcript
+
+
+def search(account, query):
+    response = account.client.get("/search", query_string={"query": query})
+    assert response.status_code == 200, response.text
+    return response.json["items"]
+
+
+def read_highlights(result, field="snippet"):
+    units = result[field].encode("utf-16-le")
+    ranges = result[f"{field}Highlights"]
+    return [units[2 * item["start"] : 2 * item["end"]].decode("utf-16-le") for item in ranges]
+
+
+def send_message(account, content):
+    body = {"conversationId": str(uuid.uuid4()), "messageId": str(uuid.uuid4()), "content": content}
+    assert "event: end" in account.client.post("/chat", json=body).text
+    return body
+
+
+@pytest.fixture
+def insert_song(account, session):
+    def insert(prompt, lyrics=None):
+        song = MediaItem(
+            user_id=account.id,
+            revision=1,
+            type=MediaType.SONG,
+            file_key="song.mp3",
+            mime_type="audio/mpeg",
+            prompt=prompt,
+            lyrics=lyrics,
+            search_terms=build_search_terms(account.id, prompt, lyrics),
+        )
+        session.add(song)
+        session.commit()
+
+    return insert
+
+
+def test_message_result_names_its_conversation_and_message(account):
+    sent = send_message(account, "Where do puffins nest?")
+
+    locations = [(item["id"], item["messageId"]) for item in search(account, "puffins")]
+
+    assert locations[0] == (sent["conversationId"], None)
+    assert (sent["conversationId"], sent["messageId"]) in locations
+
+
+def test_snippet_of_an_answer_has_no_markdown(account):
+    send_message(account, "Where do puffins nest?")
+
+    snippets = [item["snippet"] for item in search(account, "puffins") if item["messageId"]]
+
+    assert len(snippets) == 2
+    assert not any("*" in snippet or "#" in snippet for snippet in snippets)
+
+
+def test_page_result_names_the_page_once(account):
+    document_id = insert_document(account, ["Intro", "Puffins nest on cliffs. " * 200])
+
+    [result] = search(account, "puffins")
+
+    assert (result["type"], result["id"], result["page"]) == ("document", document_id, 2)
+
+
+def test_transcript_result_names_the_second_of_its_segment(account):
+    insert_transcript(account, {600: "Welcome back.", 612.5: "Puffins dive.", 620: "Thanks."})
+
+    assert [item["startSec"] for item in search(account, "puffins")] == [612.5]
+
+
+def test_file_name_is_searchable(account):
+    insert_document(account, ["Text"], file_name="Tax_Report 2026.pdf")
+
+    assert read_highlights(search(account, "report")[0], "title") == ["Report"]
+
+
+@pytest.mark.parametrize(("query", "expected"), [("ballad", "A ballad"), ("tide", "The tide")])
+def test_song_is_found_by_prompt_and_lyrics(account, insert_song, query, expected):
+    insert_song("A ballad", "The tide")
+
+    assert [item["snippet"] for item in search(account, query)] == [expected]
+
+
+@pytest.mark.parametrize(
+    ("text", "query", "expected_highlights"),
+    [
+        ("Un CAFÉ crème", "cafe CRÈME", ["CAFÉ", "crème"]),
+        ("Die Straße endet", "strasse", ["Straße"]),
+        ("Cafe\u0301 noir", "café", ["Café"]),
+        ("🌊🌊 photosynthesis", "photosyn", ["photosyn"]),
+        ("İstanbul ılık", "istanbul ILIK", ["İstanbul", "ılık"]),
+        ("هذا كِتَابٌ جديد", "كتاب", ["كِتَابٌ"]),
+        ("开源软件政策", "软件", ["软件"]),
+        ("开源软件政策", "策", ["策"]),
+        ("東京タワーに行く", "タワー", ["タワー"]),
+        ("ช้างกินอ้อยทุกวัน", "อ้อย", ["อ้อย"]),
+        ("Save 100% now", "100%", ["100%"]),
+        ("Save 100% now", "%", ["%"]),
+        ("Use snake_case here", "snake_case", ["snake_case"]),
+        ("It’s “quoted” text", 'it\'s "quoted"', ["It’s", "“quoted”"]),
+        ("a\\b & c:* !d", "a\\b & c:* !d", ["a\\b", "&", "c:*", "!d"]),
+    ],
+)
+def test_match_is_found_and_highlighted(account, text, query, expected_highlights):
+    insert_document(account, [text])
+
+    assert read_highlights(search(account, query)[0]) == expected_highlights
+
+
+@pytest.mark.parametrize(
+    ("text", "query"),
+    [
+        ("Save 100 coins", "100%"),
+        ("Any text", "%"),
+        ("snake-case", "snake_case"),
+        ("软件和件政", "软件政"),
+        ("Only puffins", "puffins gannets"),
+        ("Any text", "\u200b"),
+    ],
+)
+def test_similar_text_does_not_match(account, text, query):
+    insert_document(account, [text])
+
+    assert search(account, query) == []
+
+
+def test_snippet_of_a_long_text_shows_the_match(account):
+    insert_document(account, ["Some words. " * 60 + "Puffins dive. " + "More words. " * 60])
+
+    assert search(account, "puffins")[0]["snippet"].startswith("…Some words. Some words. Puffins")
+
+
+def test_common_term_returns_the_newest_matches(account, insert_song, monkeypatch):
+    monkeypatch.setattr(matching, "MAX_SORTED_MATCH_COUNT", 3)
+    monkeypatch.setattr(matching, "RESULT_LIMIT", 2)
+    for number in range(5):
+        insert_song(f"Ballad {number}")
+
+    assert [item["title"] for item in search(account, "ballad")] == ["Ballad 4", "Ballad 3"]
+
+
+def test_long_document_does_not_displace_another(account):
+    short_document_id = insert_document(account, ["Puffins"])
+    insert_document(account, ["Puffins"] * 40)
+
+    assert short_document_id in [item["id"] for item in search(account, "puffins")]
+
+
+def test_content_of_a_user_with_the_same_index_prefix_is_not_found(create_account, monkeypatch):
+    monkeypatch.setattr("octavo.search_terms._build_scope_prefix", lambda _: "same")
+    owner = create_account()
+    send_message(owner, "Puffins")
+    insert_document(owner, ["Puffins"], file_name="Puffins.pdf")
+    insert_transcript(owner, {0: "Puffins"}, title="Puffins")
+
+    assert search(create_account(), "puffins") == []
+
+
+def test_deleted_content_is_not_found(account):
+    paths = [
+        f"/conversations/{send_message(account, 'Puffins')['conversationId']}",
+        f"/documents/{insert_document(account, ['Puffins'])}",
+        f"/transcripts/{insert_transcript(account, {0: 'Puffins'})}",
+    ]
+    for path in paths:
+        account.client.delete(path)
+
+    assert search(account, "puffins") == []
+
+
+@pytest.mark.parametrize("query", [" ", "a\x00", "a" * 201])
+def test_invalid_query_is_refused(account, query):
+    assert_field_error(account.client.get("/search", query_string={"query": query}), "query")
+
+
+@settings(
+    max_examples=40, deadline=None, suppress_health_check=[HealthCheck.function_scoped_fixture]
+)
+@given(st.text(st.characters(categories=["L", "M", "N", "P", "S", "Zs"]), max_size=20))
+def test_any_text_finds_itself(create_account, text):
+    account = create_account()
+    insert_document(account, [f"word {text}"])
+
+    assert len(search(account, f"word {text}")) == 1

@@ -44,7 +44,14 @@ def _add_default_headers(response: Response) -> Response:
 
 
 def create_app(settings: Settings, services: Services) -> APIFlask:
-    app = APIFlask("octavo", title="Octavo API", version="1.0.0", spec_path=None, docs_path=None)
+    app = APIFlask(
+        "octavo",
+        title="Octavo API",
+        version="1.0.0",
+        spec_path=None,
+        docs_path=None,
+        static_folder=None,
+    )
     app.json = JsonProvider(app)
     # Upload views raise this limit with `accept_upload`.
     app.config["MAX_CONTENT_LENGTH"] = MAX_JSON_BODY_BYTES

@@ -18,6 +18,7 @@ ROUTE_MODULES = [
     "octavo.search.routes",
     "octavo.sync.routes",
     "octavo.privacy.routes",
+    "octavo.privacy.pages",
     "octavo.privacy.commands",
 ]
 
@@ -42,3 +43,9 @@ PERIODIC_TASKS = {
     "octavo.media.tasks.delete_expired_photos": timedelta(minutes=10),
     "octavo.voice.tasks.delete_expired_narrations": timedelta(hours=1),
 }
+
+# Tasks that always run on the slow queue. A job selects its queue when it is enqueued.
+SLOW_TASKS = [
+    "octavo.privacy.tasks.sweep_orphaned_files",
+    "octavo.sync.tasks.prune_tombstones",
+]

@@ -7,11 +7,12 @@ from typing import Any
 from celery import Celery, Task
 from flask import Flask, g
 
-from octavo.registry import PERIODIC_TASKS, TASK_MODULES
+from octavo.registry import PERIODIC_TASKS, SLOW_TASKS, TASK_MODULES
 from octavo.revisions import AccountDeletedError
 from octavo.settings import Settings
 
 DEFAULT_QUEUE = "default"
+SLOW_QUEUE = "slow"
 # Longer than any task or countdown, or Redis would deliver the task a second time.
 VISIBILITY_TIMEOUT = timedelta(hours=1)
 
@@ -44,6 +45,7 @@ def init_task_queue(app: Flask, settings: Settings) -> None:
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
         task_default_queue=DEFAULT_QUEUE,
+        task_routes={name: {"queue": SLOW_QUEUE} for name in SLOW_TASKS},
         task_ignore_result=True,
         task_acks_late=True,
         worker_prefetch_multiplier=1,

@@ -10,7 +10,7 @@ from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile, ZipInfo
 
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_json
-from sqlalchemy import Column, LargeBinary, Table, select
+from sqlalchemy import Column, Table, select
 from sqlalchemy.dialects.postgresql import TSVECTOR
 
 from octavo.database import Base, db, get_utc_now
@@ -21,9 +21,16 @@ CHUNK_SIZE_BYTES = 256 * 1024
 ROW_BATCH_SIZE = 500
 
 # Everything else is exported, so that a new table or column needs no change here.
-EXCLUDED_TABLES = {"apple_refresh_tokens", "auth_sessions", "tombstones"}
-EXCLUDED_COLUMNS = {"user_id", "revision", "pruned_revision", "provider_job_id", "purchase_id"}
-SEARCH_INDEX_TYPES = (TSVECTOR, LargeBinary)
+EXCLUDED_TABLES = {"apple_refresh_tokens", "auth_sessions", "source_indexes", "tombstones"}
+EXCLUDED_COLUMNS = {
+    "user_id",
+    "revision",
+    "pruned_revision",
+    "provider_job_id",
+    "lease_id",
+    "lease_expires_at",
+    "purchase_id",
+}
 
 
 class _OutputBuffer(io.RawIOBase):
@@ -49,7 +56,7 @@ def _write_rows(table: Table, user_id: uuid.UUID, file: IO[bytes]) -> None:
     columns = [
         column.label(to_camel(column.name))
         for column in table.columns
-        if column.name not in EXCLUDED_COLUMNS and not isinstance(column.type, SEARCH_INDEX_TYPES)
+        if column.name not in EXCLUDED_COLUMNS and not isinstance(column.type, TSVECTOR)
     ]
     query = select(*columns).where(_get_owner_column(table) == user_id)
     if "created_at" in table.c:

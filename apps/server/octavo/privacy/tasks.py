@@ -26,7 +26,7 @@ def sweep_deleted_accounts() -> None:
     complete_due_purges()
 
 
-@shared_task(queue="slow")
+@shared_task
 def sweep_orphaned_files() -> None:
     """Sweep the users of one two-digit ID prefix, so that no run lists the whole bucket."""
     shard_index = int(get_utc_now().timestamp()) // SECONDS_PER_SHARD % SHARD_COUNT

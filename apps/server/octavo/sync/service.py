@@ -1,12 +1,14 @@
 """Collects the rows that changed after a cursor."""
 
 from collections.abc import Mapping
+from typing import Any
 
 from sqlalchemy import ColumnElement, select, union_all
 
 from octavo.accounts.models import User
 from octavo.characters.catalog import get_catalog_fingerprint, list_built_in_characters
 from octavo.characters.models import Character
+from octavo.characters.service import serialize_character
 from octavo.chat.models import Conversation
 from octavo.database import db
 from octavo.documents.models import Document
@@ -60,7 +62,7 @@ def _find_page_end(cursor: Cursor, latest_revision: int) -> int:
     return db.session.scalar(query) or latest_revision
 
 
-def _load_page(cursor: Cursor, latest_revision: int) -> tuple[dict[str, list[object]], int]:
+def _load_page(cursor: Cursor, latest_revision: int) -> tuple[dict[str, list[Any]], int]:
     """Return the changed rows by response field, and the revision that the page ends at."""
     if cursor.revision == latest_revision:
         return {field: [] for field in MODELS_BY_FIELD}, latest_revision
@@ -82,6 +84,7 @@ def collect_changes(user: User, cursor_text: str) -> SyncResponse:
         )
 
     rows, end = _load_page(cursor, user.revision)
+    rows["characters"] = [serialize_character(character) for character in rows["characters"]]
     catalog_fingerprint = get_catalog_fingerprint(user.locale)
     if cursor.catalog_fingerprint != catalog_fingerprint:
         rows["characters"] += list_built_in_characters(user.locale)

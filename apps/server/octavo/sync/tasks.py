@@ -10,7 +10,7 @@ from octavo.revisions import Tombstone
 TOMBSTONE_LIFETIME = timedelta(days=90)
 
 
-@shared_task(queue="slow")
+@shared_task
 def prune_tombstones() -> None:
     """Delete old tombstones. A device that has not seen them gets a full sync."""
     expired_revisions = db.session.execute(

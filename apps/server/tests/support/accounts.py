@@ -29,3 +29,7 @@ def request_sync(client, cursor=None):
 
 def get_used_quota(account, quota_type):
     return request_sync(account.client)["quota"]["usage"][quota_type]["used"]
+
+
+def get_user(account):
+    return request_sync(account.client)["user"]

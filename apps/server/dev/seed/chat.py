@@ -1,5 +1,6 @@
 """A custom character and a few conversations, answered as the stand-in would answer them."""
 
+from collections.abc import Callable
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
@@ -12,6 +13,7 @@ from octavo.characters.service import create_character, get_character
 from octavo.chat.conversations import set_preview
 from octavo.chat.models import Conversation, ConversationKind, Message, MessageRole, MessageStatus
 from octavo.database import db, get_utc_now
+from octavo.retrieval.grounding import CitedAnswer
 from octavo.revisions import increment_revision
 from octavo.search_terms import build_search_terms
 from octavo.voice.voices import VoiceId
@@ -28,8 +30,17 @@ CONVERSATIONS = [
 ]
 
 
-def _add_conversation(
-    user: User, character_id: UUID, questions: list[str], updated_at: datetime
+def _answer_general_question(question: str) -> CitedAnswer:
+    prompt = ChatPrompt([{"role": "user", "content": question}])
+    return CitedAnswer(write_general_answer(prompt), [], [])
+
+
+def add_conversation(
+    user: User,
+    character_id: UUID,
+    questions: list[str],
+    updated_at: datetime,
+    answer_question: Callable[[str], CitedAnswer] = _answer_general_question,
 ) -> Conversation:
     revision = increment_revision(user.id)
     conversation = Conversation(
@@ -47,8 +58,9 @@ def _add_conversation(
     db.session.add(conversation)
     db.session.flush()
     for index, question in enumerate(questions):
-        answer = write_general_answer(ChatPrompt([{"role": "user", "content": question}]))
-        for offset, (role, content) in enumerate(zip(MessageRole, (question, answer), strict=True)):
+        answer = answer_question(question)
+        contents = (question, answer.text)
+        for offset, (role, content) in enumerate(zip(MessageRole, contents, strict=True)):
             message = Message(
                 user_id=user.id,
                 revision=revision,
@@ -62,6 +74,8 @@ def _add_conversation(
             )
             db.session.add(message)
             set_preview(conversation, message)
+        message.citations = answer.citations
+        message.source_chunks = [chunk.model_dump() for chunk in answer.source_chunks]
     return conversation
 
 
@@ -76,7 +90,7 @@ def seed_conversations(user: User) -> None:
     character_ids = {item.name: item.id for item in list_built_in_characters(user.locale)}
     character_ids[CUSTOM_CHARACTER_NAME] = create_character(user, request).id
     conversations = [
-        _add_conversation(user, character_ids[name], questions, get_utc_now() - age)
+        add_conversation(user, character_ids[name], questions, get_utc_now() - age)
         for name, age, questions in CONVERSATIONS
     ]
     conversations[0].is_pinned = True

@@ -78,7 +78,8 @@ export const palettes: Record<ColorScheme, Colors> = { dark: darkColors, light: 
 
 export const avatarGradients = {
   indigo: ['#60A5FA', '#4338CA'],
-  violet: ['#F0ABFC', '#9333EA'],
+  purple: ['#F0ABFC', '#9333EA'],
+  pink: ['#F9A8D4', '#BE185D'],
   orange: ['#FDBA74', '#EA580C'],
   teal: ['#5EEAD4', '#0F766E'],
   rose: ['#FDA4AF', '#E11D48'],

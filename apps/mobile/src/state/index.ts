@@ -1,11 +1,15 @@
 export * from './accountSlice';
+export * from './awaitedJobsSlice';
 export * from './changes';
 export * from './chat';
 export * from './connectivitySlice';
 export * from './consent';
 export * from './entities';
+export * from './generationDraftsSlice';
 export * from './hooks';
+export * from './jobs';
 export * from './language';
+export * from './media';
 export { savePreferences, saveSnapshot, STORAGE_KEYS } from './persistence';
 export * from './planQuotas';
 export * from './preferencesSlice';

@@ -2,11 +2,13 @@ import { combineSlices, createAction, isAnyOf, type Reducer } from '@reduxjs/too
 
 import { api } from '../api';
 import { accountSlice } from './accountSlice';
+import { awaitedJobsSlice } from './awaitedJobsSlice';
 import { answerStreamsSlice } from './chat/answerStreamsSlice';
 import { chatOptionsSlice } from './chat/chatOptionsSlice';
 import { threadsSlice } from './chat/threadsSlice';
 import { connectivitySlice } from './connectivitySlice';
 import { entityReducers } from './entities';
+import { generationDraftsSlice } from './generationDraftsSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { promptsSlice } from './promptsSlice';
 import { recorderSlice } from './recorderSlice';
@@ -26,6 +28,8 @@ const combinedReducer = combineSlices(
   sessionSlice,
   syncSlice,
   answerStreamsSlice,
+  awaitedJobsSlice,
+  generationDraftsSlice,
   chatOptionsSlice,
   threadsSlice
 );

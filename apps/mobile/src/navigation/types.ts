@@ -8,6 +8,7 @@ export type CreateParams = {
   tool?: 'image' | 'video' | 'music';
   prompt?: string;
   aspectRatio?: string;
+  style?: string;
   sourceMediaId?: string;
 };
 

@@ -1,7 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { CodeScreen } from '../screens/CodeScreen';
+import { JobProgressScreen } from '../screens/JobProgressScreen';
 import { LanguageScreen } from '../screens/LanguageScreen';
+import { MediaViewerScreen } from '../screens/MediaViewerScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
 import { PersonalInstructionsScreen } from '../screens/PersonalInstructionsScreen';
 import { PrivacyScreen } from '../screens/PrivacyScreen';
@@ -37,6 +39,8 @@ export function RootNavigator() {
             component={PaywallScreen}
             options={{ animation: 'slide_from_bottom' }}
           />
+          <Stack.Screen name="JobProgress" component={JobProgressScreen} />
+          <Stack.Screen name="MediaViewer" component={MediaViewerScreen} />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
           <Stack.Screen name="PersonalInstructions" component={PersonalInstructionsScreen} />
           <Stack.Screen name="Recorder" component={RecorderScreen} />

@@ -6,6 +6,7 @@ import {
 import { useEffect, useMemo } from 'react';
 
 import { useTheme } from '../design';
+import { JobMonitor } from '../jobs';
 import { RecorderMonitor } from '../recorder';
 import {
   paywallOpened,
@@ -47,6 +48,7 @@ export function AppNavigation() {
       documentTitle={{ enabled: false }}
     >
       <RootNavigator />
+      {isSignedIn && <JobMonitor />}
       {isSignedIn && <RecorderMonitor />}
     </NavigationContainer>
   );

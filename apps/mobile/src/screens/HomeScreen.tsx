@@ -1,12 +1,17 @@
 import { FormScrollView, Header, Logo, Screen } from '../design';
 import { AskField, QuotaCard, RecentSection, ToolGrid } from '../home';
 import { APP_NAME } from '../i18n';
+import { ActiveJobs, JobsButton } from '../jobs';
+import { RecentMedia, useHasRecentMedia } from '../media';
 import type { TabScreenProps } from '../navigation/types';
 
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
+  const hasRecentMedia = useHasRecentMedia();
   return (
     <Screen testID="home-screen" hasTabBar>
-      <Header title={APP_NAME} leading={<Logo size={30} />}></Header>
+      <Header title={APP_NAME} leading={<Logo size={30} />}>
+        <JobsButton />
+      </Header>
       <FormScrollView>
         <AskField
           onSubmit={draft => navigation.navigate('Chat', { draft, shouldSend: true })}
@@ -15,12 +20,16 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
         <ToolGrid
           actions={{
             chat: () => navigation.navigate('Chat'),
+            image: () => navigation.navigate('Create', { tool: 'image' }),
+            video: () => navigation.navigate('Create', { tool: 'video' }),
+            music: () => navigation.navigate('Create', { tool: 'music' }),
             recorder: () => navigation.navigate('Recorder'),
           }}
         />
         <QuotaCard onGetPro={() => navigation.navigate('Paywall')} />
-        <RecentSection isEmpty onSeeAll={() => navigation.navigate('Library')}>
-          {null}
+        <ActiveJobs />
+        <RecentSection isEmpty={!hasRecentMedia} onSeeAll={() => navigation.navigate('Library')}>
+          <RecentMedia />
         </RecentSection>
       </FormScrollView>
     </Screen>

@@ -10,7 +10,7 @@ from dev.stand_in.prompt import ChatPrompt
 from dev.stand_in.protocol import require
 from dev.stand_in.synthesis.melody import MELODY_RATE_HZ, compose_melody
 
-_TITLES = (
+TITLES = (
     "Windows Down",
     "Paper Lanterns",
     "Slow Tide",
@@ -38,7 +38,7 @@ def write_lyrics(description: str) -> str:
 def write_song_answer(prompt: ChatPrompt) -> str | None:
     if not prompt.instructions.startswith("You are a songwriter"):
         return None
-    title = Random(prompt.last_text).choice(_TITLES)
+    title = Random(prompt.last_text).choice(TITLES)
     needs_lyrics = "[Chorus]" in prompt.instructions
     return f"{title}\n\n{write_lyrics(prompt.last_text)}" if needs_lyrics else title
 

@@ -18,5 +18,5 @@ def measure_audio_duration(path: Path) -> float:
                 start_tick = max(packet.pts, 0) if start_tick is None else start_tick
                 end_tick = packet.pts + (packet.duration or 0)
         if start_tick is None or end_tick is None or end_tick <= start_tick or not stream.time_base:
-            raise ApiError(ErrorCode.CORRUPT_FILE)
+            raise ApiError(ErrorCode.FILE_DAMAGED)
         return float((end_tick - start_tick) * stream.time_base)

@@ -29,8 +29,8 @@ class JobContext:
     temporary_directory: Path
     # Takes a fraction from 0 to 1. Ends the run with an exception if the job is no longer active.
     report_progress: Callable[[float], None]
-    # Returns a signal for one provider request, which is aborted if the job is canceled.
-    create_abort_signal: Callable[[], AbortSignal]
+    # Pass it to provider requests. It is aborted when the job is canceled or times out.
+    abort_signal: AbortSignal
 
 
 @dataclass(frozen=True)
@@ -56,7 +56,7 @@ class JobHandler(ABC):
 
     @abstractmethod
     def run(self, context: JobContext) -> JobResult | PendingResult:
-        """Do the work in a worker. An ApiError or ProviderError fails the job with its code."""
+        """Do the work in a worker. An ApiError fails the job with its code."""
 
     def validate(self, user: User, job_input: dict[str, Any]) -> None:
         """Raise ApiError to refuse a submission or a retry before it is charged."""

@@ -31,7 +31,7 @@ class Lease:
         self._id = job.lease_id
         self._user_id = job.user_id
         self._job_id = job.id
-        self._abort_signals: list[AbortSignal] = []
+        self.abort_signal = AbortSignal()
 
     @contextmanager
     def lock_job(self) -> Iterator[tuple[Job, int]]:
@@ -43,11 +43,6 @@ class Lease:
     def report_progress(self, fraction: float) -> None:
         with self.lock_job() as (job, revision):
             update_progress(job, revision, fraction)
-
-    def create_abort_signal(self) -> AbortSignal:
-        abort_signal = AbortSignal()
-        self._abort_signals.append(abort_signal)
-        return abort_signal
 
     @contextmanager
     def keep_alive(self) -> Iterator[None]:
@@ -76,8 +71,7 @@ class Lease:
                 logger.warning("Lease renewal failed for job_id=%s", self._job_id)
                 continue
             if is_lost:
-                for abort_signal in self._abort_signals:
-                    abort_signal.abort()
+                self.abort_signal.abort()
 
 
 def claim_job(user_id: UUID, job_id: UUID) -> Job | None:

@@ -41,12 +41,12 @@ def _recover_job(user_id: UUID, job_id: UUID) -> None:
         if not job.is_active:
             return
         if job.created_at <= now - JOB_TIMEOUT:
-            abort_job(job, revision, ErrorCode.TIMEOUT)
+            abort_job(job, revision, ErrorCode.JOB_TIMEOUT)
         elif job.lease_expires_at and job.lease_expires_at > now:
             return
         elif job.lease_id and job.provider_job_id is None:
             # The lost worker may have sent its request, and a second run would be billed again.
-            abort_job(job, revision, ErrorCode.SERVICE_UNAVAILABLE)
+            abort_job(job, revision, ErrorCode.JOB_INTERRUPTED)
         else:
             release_lease(job, timedelta())
     if job.is_active:

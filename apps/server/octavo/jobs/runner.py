@@ -6,7 +6,6 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 from uuid import UUID
 
-from octavo.capabilities import convert_provider_errors
 from octavo.database import db
 from octavo.errors import ApiError, ErrorCode
 from octavo.jobs.dispatch import enqueue_release, enqueue_run
@@ -14,7 +13,7 @@ from octavo.jobs.handlers import JobContext, JobResult, PendingResult, get_job_h
 from octavo.jobs.lease import Lease, LeaseLostError, claim_job, release_lease, update_progress
 from octavo.jobs.models import Job, JobStatus
 from octavo.jobs.transitions import abort_job, finish_job
-from octavo.storage import StorageError
+from octavo.storage import ObjectNotFoundError, StorageError
 
 logger = logging.getLogger(__name__)
 
@@ -48,7 +47,7 @@ def _run_or_fail(job: Job, lease: Lease) -> None:
 
 
 def _run_handler(job: Job, lease: Lease) -> JobResult | PendingResult:
-    with TemporaryDirectory(prefix="octavo-job-") as directory, convert_provider_errors():
+    with TemporaryDirectory(prefix="octavo-job-") as directory:
         context = JobContext(
             user_id=job.user_id,
             job_id=job.id,
@@ -57,7 +56,7 @@ def _run_handler(job: Job, lease: Lease) -> JobResult | PendingResult:
             provider_job_id=job.provider_job_id,
             temporary_directory=Path(directory),
             report_progress=lease.report_progress,
-            create_abort_signal=lease.create_abort_signal,
+            abort_signal=lease.abort_signal,
         )
         return get_job_handler(job.type).run(context)
 
@@ -78,7 +77,10 @@ def _schedule_next_run(lease: Lease, pending: PendingResult) -> None:
 
 
 def _classify_error(job: Job, error: Exception) -> ErrorCode:
+    if isinstance(error, ObjectNotFoundError):
+        return ErrorCode.SOURCE_MISSING
     if isinstance(error, ApiError):
+        logger.info("Job job_id=%s failed with code=%s: %s", job.id, error.code, error.message)
         return error.code
     logger.error("Job job_id=%s of type=%s failed", job.id, job.type, exc_info=error)
     is_outage = isinstance(error, StorageError)

@@ -65,7 +65,7 @@ def build_song_item(
 ) -> MediaItem:
     blocks = list(decode_audio(path, MUSIC_FORMAT, MAX_SONG_DURATION_SEC))
     if not blocks:
-        raise ApiError(ErrorCode.CORRUPT_FILE)
+        raise ApiError(ErrorCode.FILE_DAMAGED)
     levels = np.concatenate([measure_levels(block, MUSIC_FORMAT) for block in blocks])
     item = MediaItem(
         user_id=user_id,

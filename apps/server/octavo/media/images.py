@@ -34,16 +34,24 @@ def decode_image(path: Path, max_edge_pixels: int) -> Image.Image:
             image.thumbnail((max_edge_pixels, max_edge_pixels), Image.Resampling.LANCZOS)
             image = ImageOps.exif_transpose(image)
     except UnidentifiedImageError as error:
-        raise ImageError("unsupported_file") from error
+        code = "file_damaged" if _has_accepted_signature(path) else "unsupported_file"
+        raise ImageError(code) from error
     except Image.DecompressionBombError as error:
         raise ImageError("image_too_large") from error
     except (OSError, ValueError, EOFError, SyntaxError, RuntimeError) as error:
-        raise ImageError("corrupt_file") from error
+        raise ImageError("file_damaged") from error
     # A new image has an empty `info`, which drops EXIF, XMP, comments and the color profile.
     opaque_image = Image.new("RGB", image.size, "white")
     alpha = image.convert("RGBA").getchannel("A") if image.has_transparency_data else None
     opaque_image.paste(_convert_to_srgb(image), mask=alpha)
     return opaque_image
+
+
+def _has_accepted_signature(path: Path) -> bool:
+    with path.open("rb") as file:
+        header = file.read(16)
+    signature_checks = (Image.OPEN[name][1] for name in _ACCEPTED_FORMATS)
+    return any(check and check(header) for check in signature_checks)
 
 
 def _expand_to_8_bit_channels(image: Image.Image) -> Image.Image:
@@ -73,7 +81,7 @@ def crop_to_ratio(image: Image.Image, ratio_width: int, ratio_height: int) -> Im
     """Return the largest centered region whose sides have exactly the given ratio."""
     scale = min(image.width // ratio_width, image.height // ratio_height)
     if scale == 0:
-        raise ImageError("corrupt_file")
+        raise ImageError("file_damaged")
     width, height = ratio_width * scale, ratio_height * scale
     left, top = (image.width - width) // 2, (image.height - height) // 2
     return image.crop((left, top, left + width, top + height))

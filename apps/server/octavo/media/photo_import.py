@@ -58,6 +58,6 @@ def _convert_photo(source_path: Path, output_path: Path) -> None:
     finally:
         _conversion_semaphore.release()
     if process.returncode != 0:
-        raise ApiError(ErrorCode.CORRUPT_FILE)
+        raise ApiError(ErrorCode.FILE_DAMAGED)
     if error_code := process.stdout.decode():
         raise ApiError(ErrorCode(error_code))

@@ -29,8 +29,8 @@ def decode_video(path: Path) -> DecodedVideo:
         for packet in container.demux(stream):
             packet_count += packet.size > 0
             for frame in packet.decode():
-                if poster_frame is None or frame.time <= _POSTER_TIME_SEC:
+                if poster_frame is None or (frame.time or 0) <= _POSTER_TIME_SEC:
                     poster_frame = frame
         if poster_frame is None or packet_count < declared_frame_count or not container.duration:
-            raise ApiError(ErrorCode.CORRUPT_FILE)
+            raise ApiError(ErrorCode.FILE_DAMAGED)
         return DecodedVideo(poster_frame.to_image(), container.duration / 1_000_000)

@@ -52,7 +52,7 @@ class TranscriptionHandler(JobHandler):
         with ThreadPoolExecutor(1) as executor:
             encoding = executor.submit(encode_playback_audio, chunks, playback_path)
             transcription = transcribe_chunks(
-                settings, chunks, context.create_abort_signal, context.report_progress
+                settings, chunks, context.abort_signal, context.report_progress
             )
             encoding.result()
         source = build_transcript_source(context.user_id, context.job_id)

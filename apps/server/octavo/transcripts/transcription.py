@@ -7,7 +7,7 @@ from dataclasses import dataclass
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
-from octavo.capabilities import convert_provider_errors, require_capability
+from octavo.capabilities import require_capability
 from octavo.errors import ApiError, ErrorCode
 from octavo.providers.media_settings import TranscriptionSettings
 from octavo.providers.transcription import Recognition, RecognizedSegment, recognize_speech
@@ -30,35 +30,36 @@ class Transcription:
 
 
 def transcribe_file(path: Path, max_duration_sec: float) -> Transcription:
-    """Transcribe a short recording within a request. Every failure is an ApiError."""
+    """Transcribe a short recording within a request."""
     settings = require_capability(get_settings().transcription)
-    with TemporaryDirectory(prefix="octavo-audio-") as directory, convert_provider_errors():
+    with TemporaryDirectory(prefix="octavo-audio-") as directory:
         chunks = write_chunks(settings, path, max_duration_sec, Path(directory))
-        return transcribe_chunks(settings, chunks, AbortSignal, lambda _fraction: None)
+        return transcribe_chunks(settings, chunks, AbortSignal(), lambda _fraction: None)
 
 
 def transcribe_chunks(
     settings: TranscriptionSettings,
     chunks: Sequence[AudioChunk],
-    create_abort_signal: Callable[[], AbortSignal],
+    abort_signal: AbortSignal,
     report_progress: Callable[[float], None],
 ) -> Transcription:
     audible_chunks = [chunk for chunk in chunks if chunk.is_audible]
-    abort_signals = [create_abort_signal() for _ in audible_chunks]
     executor = ThreadPoolExecutor(settings.max_concurrent_request_count)
     try:
         futures = [
             executor.submit(_recognize_chunk, settings, chunk, abort_signal)
-            for chunk, abort_signal in zip(audible_chunks, abort_signals, strict=True)
+            for chunk in audible_chunks
         ]
         for completed_count, future in enumerate(as_completed(futures), start=1):
             # Raise the first failure now, so that the remaining chunks are not paid for.
             future.result()
             report_progress(completed_count / len(futures))
-    finally:
+    except BaseException:
         executor.shutdown(wait=False, cancel_futures=True)
-        for abort_signal in abort_signals:
-            abort_signal.abort()
+        abort_signal.abort()
+        raise
+    finally:
+        executor.shutdown()
     return join_recognitions(audible_chunks, [future.result() for future in futures])
 
 

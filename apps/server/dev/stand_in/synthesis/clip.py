@@ -20,8 +20,14 @@ def render_clip(scene: Image.Image, width: int, height: int, duration_sec: int) 
     frame_count = duration_sec * _FRAME_RATE_HZ
     output = BytesIO()
     with av.open(output, "w", "mp4") as container:
-        stream = container.add_stream("libx264", _FRAME_RATE_HZ, {"preset": "ultrafast"})
-        stream.width, stream.height, stream.pix_fmt = width, height, "yuv420p"
+        stream = container.add_stream(
+            "libx264",
+            _FRAME_RATE_HZ,
+            {"preset": "ultrafast"},
+            width=width,
+            height=height,
+            pix_fmt="yuv420p",
+        )
         for frame_index in range(frame_count):
             position = (1 - math.cos(math.pi * frame_index / frame_count)) / 2
             left = round(position * (pixels.shape[1] - width))

@@ -1,8 +1,9 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from functools import partial
+from typing import Any
 
-from octavo.capabilities import convert_provider_errors
+from octavo.accounts.models import User
 from octavo.database import db
 from octavo.errors import ApiError
 from octavo.jobs.handlers import JobContext, JobHandler, JobResult
@@ -14,10 +15,18 @@ from octavo.providers.errors import ProviderError
 from octavo.providers.moderation import moderate_text
 from octavo.services import get_services, get_settings
 from octavo.storage import build_row_prefix
+from octavo.uploads import reserve_storage
 
 
 class GenerationHandler(JobHandler):
     """A job whose result is one media item, which has the job's ID."""
+
+    def validate(self, user: User, job_input: dict[str, Any]) -> None:
+        # Release the database connection for the calls to storage and the moderation service.
+        db.session.commit()
+        # The size of the result is unknown, so only an account that is already full is refused.
+        reserve_storage(user.id, 0)
+        require_acceptable_text(job_input["prompt"], job_input.get("lyrics"))
 
     def release_resources(self, job: Job) -> None:
         prefix = build_row_prefix(job.user_id, MediaItem.__tablename__, job.id)
@@ -32,10 +41,7 @@ def create_media_result(context: JobContext, item: MediaItem) -> JobResult:
 def require_acceptable_text(*texts: str | None) -> None:
     """Raise `content_refused` if the moderation service, where there is one, flags the texts."""
     if settings := get_settings().moderation:
-        # Release the database connection for the duration of the call.
-        db.session.commit()
-        with convert_provider_errors():
-            moderate_text(settings, "\n\n".join(filter(None, texts)))
+        moderate_text(settings, "\n\n".join(filter(None, texts)))
 
 
 @contextmanager

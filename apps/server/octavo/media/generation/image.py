@@ -10,7 +10,6 @@ from octavo.media.generation.base import (
     GenerationHandler,
     convert_decoding_errors,
     create_media_result,
-    require_acceptable_text,
 )
 from octavo.media.generation.sources import get_source_key, read_source_jpeg
 from octavo.media.images import decode_image
@@ -43,7 +42,7 @@ class ImageHandler(GenerationHandler):
 
     def validate(self, user: User, job_input: dict[str, Any]) -> None:
         require_capability(get_settings().image)
-        require_acceptable_text(job_input["prompt"])
+        super().validate(user, job_input)
 
     def run(self, context: JobContext) -> JobResult:
         return _generate_item(context, ImageInput.model_validate(context.input), None)
@@ -71,7 +70,7 @@ def _generate_item(
         image_input.aspect_ratio,
         source_jpeg,
         path,
-        context.create_abort_signal(),
+        context.abort_signal,
     )
     with convert_decoding_errors():
         image = decode_image(path, MAX_GENERATED_EDGE_PIXELS)

@@ -26,13 +26,14 @@ class MusicHandler(GenerationHandler):
     def validate(self, user: User, job_input: dict[str, Any]) -> None:
         require_capability(get_settings().music)
         require_capability(get_settings().chat)
-        require_acceptable_text(job_input["prompt"], job_input["lyrics"])
+        super().validate(user, job_input)
 
     def run(self, context: JobContext) -> JobResult:
         settings = get_settings()
         music_input = MusicInput.model_validate(context.input)
-        abort_signal = context.create_abort_signal()
-        song_text = write_song_text(require_capability(settings.chat), music_input, abort_signal)
+        song_text = write_song_text(
+            require_capability(settings.chat), music_input, context.abort_signal
+        )
         require_acceptable_text(song_text.title, song_text.lyrics)
         path = context.temporary_directory / "song"
         generate_song(
@@ -40,7 +41,7 @@ class MusicHandler(GenerationHandler):
             describe_style(music_input),
             song_text.lyrics,
             path,
-            abort_signal,
+            context.abort_signal,
         )
         with convert_decoding_errors():
             item = build_song_item(context.user_id, context.job_id, music_input, song_text, path)

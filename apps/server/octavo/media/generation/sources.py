@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from octavo.database import db
+from octavo.errors import ApiError, ErrorCode
 from octavo.jobs.inputs import SourceImageInput
 from octavo.media.models import Photo, build_photo_key
 from octavo.media.service import get_library_image
@@ -20,7 +21,10 @@ def get_source_key(user_id: UUID, source: SourceImageInput) -> str | None:
 
 
 def read_source_jpeg(user_id: UUID, source: SourceImageInput) -> bytes | None:
-    key = get_source_key(user_id, source)
+    try:
+        key = get_source_key(user_id, source)
+    except ApiError as error:
+        raise ApiError(ErrorCode.SOURCE_MISSING) from error
     db.session.commit()
     if key is None:
         return None

@@ -14,7 +14,6 @@ from octavo.media.generation.base import (
     GenerationHandler,
     convert_decoding_errors,
     create_media_result,
-    require_acceptable_text,
 )
 from octavo.media.generation.sources import get_source_key, read_source_jpeg
 from octavo.media.images import encode_jpeg
@@ -37,7 +36,7 @@ class VideoHandler(GenerationHandler):
     def validate(self, user: User, job_input: dict[str, Any]) -> None:
         require_capability(get_settings().video)
         get_source_key(user.id, VideoInput.model_validate(job_input))
-        require_acceptable_text(job_input["prompt"])
+        super().validate(user, job_input)
 
     def run(self, context: JobContext) -> JobResult | PendingResult:
         settings = require_capability(get_settings().video)

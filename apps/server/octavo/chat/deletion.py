@@ -5,9 +5,9 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
-from octavo.chat.answers import lock_idle_conversation
 from octavo.chat.conversations import set_preview
 from octavo.chat.history import list_last_messages
+from octavo.chat.interruption import lock_idle_conversation
 from octavo.chat.models import Conversation, Message
 from octavo.database import db
 from octavo.errors import ApiError, ErrorCode

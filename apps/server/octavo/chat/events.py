@@ -5,7 +5,7 @@ from uuid import UUID
 
 from pydantic import RootModel
 
-from octavo.chat.models import Conversation, Message
+from octavo.chat.completion import Turn
 from octavo.chat.schemas import ConversationSchema, MessageSchema
 from octavo.schemas import ApiModel
 
@@ -52,15 +52,15 @@ def _encode_event(event: StartEvent | ProgressEvent | DeltaEvent | EndEvent) -> 
     return f"event: {event.type}\ndata: {event.model_dump_json()}\n\n".encode()
 
 
-def encode_start(conversation: Conversation, question: Message | None, answer: Message) -> bytes:
+def encode_start(turn: Turn) -> bytes:
     return _encode_event(
         StartEvent(
             type="start",
-            message_id=answer.id,
-            position=answer.position,
-            replaces_id=answer.replaces_id,
-            question=MessageSchema.model_validate(question) if question else None,
-            conversation=ConversationSchema.model_validate(conversation),
+            message_id=turn.answer.id,
+            position=turn.answer.position,
+            replaces_id=turn.answer.replaces_id,
+            question=MessageSchema.model_validate(turn.question) if turn.question else None,
+            conversation=ConversationSchema.model_validate(turn.conversation),
         )
     )
 
@@ -75,11 +75,5 @@ def encode_delta(text: str) -> bytes:
     return _encode_event(DeltaEvent(type="delta", text=text))
 
 
-def encode_end(conversation: Conversation, answer: Message) -> bytes:
-    return _encode_event(
-        EndEvent(
-            type="end",
-            message=MessageSchema.model_validate(answer),
-            conversation=ConversationSchema.model_validate(conversation),
-        )
-    )
+def encode_end(conversation: ConversationSchema, answer: MessageSchema) -> bytes:
+    return _encode_event(EndEvent(type="end", message=answer, conversation=conversation))

@@ -8,28 +8,28 @@ from uuid import UUID
 from flask import Flask
 
 from octavo.chat import events
-from octavo.chat.answers import fail_interrupted_answer
+from octavo.chat.completion import Turn, load_turn, read_result
 from octavo.chat.history import get_answer
-from octavo.chat.models import Conversation, Message, MessageStatus
+from octavo.chat.interruption import fail_expired_answer
+from octavo.chat.models import Message, MessageStatus
 from octavo.chat.supervisor import POLL_INTERVAL_SECONDS
 from octavo.database import db, get_utc_now
 from octavo.error_handlers import OUTAGE_EXCEPTIONS
 from octavo.errors import ApiError
-from octavo.revisions import find_owned_row, get_owned_row
+from octavo.revisions import get_owned_row
 
 
 def _poll_answer(app: Flask, user_id: UUID, answer_id: UUID) -> Message:
     with app.app_context():
         answer = get_owned_row(Message, user_id, answer_id)
         if answer.lease_expires_at and answer.lease_expires_at < get_utc_now():
-            fail_interrupted_answer(user_id, answer_id)
+            fail_expired_answer(answer)
         return answer
 
 
-def _generate_events(
-    app: Flask, start_event: bytes, answer: Message, offset: int
-) -> Iterator[bytes]:
-    yield start_event
+def _generate_events(app: Flask, turn: Turn, offset: int) -> Iterator[bytes]:
+    yield events.encode_start(turn)
+    answer = turn.answer
     # A stream without `end` makes the app resume, and that request reports the error.
     with suppress(ApiError, *OUTAGE_EXCEPTIONS):
         while True:
@@ -46,18 +46,14 @@ def _generate_events(
             time.sleep(POLL_INTERVAL_SECONDS)
             answer = _poll_answer(app, answer.user_id, answer.id)
         with app.app_context():
-            conversation = get_owned_row(Conversation, answer.user_id, answer.conversation_id)
-        yield events.encode_end(conversation, answer)
+            result = read_result(answer.user_id, answer.id)
+        yield events.encode_end(*result)
 
 
 def follow_answer(app: Flask, user_id: UUID, message_id: UUID, offset: int) -> Iterator[bytes]:
     """Return the events of an answer, whose text starts at the code point `offset`."""
-    answer = get_answer(user_id, message_id)
-    conversation = get_owned_row(Conversation, user_id, answer.conversation_id)
-    question = find_owned_row(Message, user_id, answer.question_id) if answer.question_id else None
-    if answer.status == MessageStatus.STREAMING:
-        answer.is_followed = True
+    turn = load_turn(get_answer(user_id, message_id))
+    if turn.answer.status == MessageStatus.STREAMING:
+        turn.answer.is_followed = True
     db.session.commit()
-    return _generate_events(
-        app, events.encode_start(conversation, question, answer), answer, offset
-    )
+    return _generate_events(app, turn, offset)

@@ -1,16 +1,19 @@
 import uuid
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 from enum import StrEnum
 from typing import Any
 
 from sqlalchemy import BigInteger, ForeignKeyConstraint, Index, Integer, Uuid, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from octavo.errors import ErrorCode
 from octavo.retrieval.sources import Intent
 from octavo.revisions import OwnedRow, SyncedRow
 from octavo.search_terms import SearchableMixin, build_search_index
+
+# A streaming answer fails if its process does not renew the lease within this time.
+LEASE_DURATION = timedelta(seconds=15)
 
 
 class ConversationKind(StrEnum):
@@ -99,3 +102,6 @@ class Message(SearchableMixin, OwnedRow):
     is_followed: Mapped[bool] = mapped_column(default=False)
     completed_section_count: Mapped[int] = mapped_column(default=0)
     section_count: Mapped[int] = mapped_column(default=0)
+
+    # Makes a flush insert a new conversation before its messages.
+    conversation: Mapped[Conversation] = relationship(lazy="raise")

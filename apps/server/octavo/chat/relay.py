@@ -8,11 +8,10 @@ from contextlib import closing
 from flask import Flask
 
 from octavo.chat import events
-from octavo.chat.answers import LEASE_DURATION, Outcome, finish_answer
-from octavo.chat.models import MessageStatus
-from octavo.chat.prompts import build_provider_messages
+from octavo.chat.completion import Outcome, Turn, finish_turn
+from octavo.chat.models import LEASE_DURATION, MessageStatus
+from octavo.chat.prompts import Prompt, build_provider_messages
 from octavo.chat.supervisor import ActiveAnswer, Supervisor
-from octavo.chat.turns import Turn
 from octavo.error_handlers import OUTAGE_EXCEPTIONS
 from octavo.errors import ApiError, ErrorCode
 from octavo.providers.chat import ChatMessage, complete_chat, stream_chat
@@ -29,27 +28,28 @@ logger = logging.getLogger(__name__)
 class AnswerRelay:
     """Produces the events of one turn. It runs after the request's context has ended."""
 
-    def __init__(self, app: Flask, settings: ChatSettings, turn: Turn) -> None:
+    def __init__(self, app: Flask, settings: ChatSettings, turn: Turn, prompt: Prompt) -> None:
         self._app = app
         self._settings = settings
         self._turn = turn
+        self._prompt = prompt
         self._answer = ActiveAnswer(turn.answer.user_id, turn.answer.id)
 
     def generate_events(self, supervisor: Supervisor) -> Iterator[bytes]:
-        turn, error_code = self._turn, None
+        error_code = None
         with supervisor.supervise(self._answer):
-            yield events.encode_start(turn.conversation, turn.question, turn.answer)
+            yield events.encode_start(self._turn)
             try:
-                if turn.prompt.grounding:
-                    yield from self._summarize_sections(turn.prompt.grounding)
+                if self._prompt.grounding:
+                    yield from self._summarize_sections(self._prompt.grounding)
                 yield from self._relay_text()
             except ApiError as error:
                 error_code = error.code
                 if not self._answer.abort_signal.is_aborted:
-                    logger.warning("Answer %s failed: %s", turn.answer.id, error)
+                    logger.warning("Answer %s failed: %s", self._answer.id, error)
             except OUTAGE_EXCEPTIONS as error:
                 error_code = ErrorCode.SERVICE_UNAVAILABLE
-                logger.error("Answer %s failed: %r", turn.answer.id, error)
+                logger.error("Answer %s failed: %r", self._answer.id, error)
             yield from self._finish(self._build_outcome(error_code))
 
     def _request_completion(self, instructions: str, quoted_text: str) -> str:
@@ -76,7 +76,7 @@ class AnswerRelay:
         if abort_signal.is_aborted:
             return
         with self._app.app_context():
-            messages = build_provider_messages(self._turn.prompt)
+            messages = build_provider_messages(self._prompt)
         with closing(stream_chat(self._settings, messages, abort_signal)) as parts:
             for text in parts:
                 self._answer.text += text
@@ -91,7 +91,7 @@ class AnswerRelay:
             status, error_code = MessageStatus.FAILED, ErrorCode.TIMEOUT
         elif self._answer.abort_signal.is_aborted:
             status, error_code = MessageStatus.STOPPED, None
-        return Outcome(status, error_code, self._answer.text, self._turn.prompt.grounding)
+        return Outcome(status, self._answer.text, error_code, self._prompt.grounding)
 
     def _finish(self, outcome: Outcome) -> Iterator[bytes]:
         """Store the outcome, waiting for a restarting database as long as the lease lasts."""
@@ -99,9 +99,7 @@ class AnswerRelay:
         while time.monotonic() < deadline:
             try:
                 with self._app.app_context():
-                    conversation, answer = finish_answer(
-                        self._answer.user_id, self._answer.id, outcome
-                    )
+                    conversation, answer = finish_turn(self._turn, outcome)
             except ApiError:
                 # The answer or its account was deleted.
                 return

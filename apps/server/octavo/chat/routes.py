@@ -5,7 +5,7 @@ from apiflask import APIBlueprint
 from flask import Flask, Response
 
 from octavo.accounts.auth import auth, get_current_user
-from octavo.chat import answers, conversations, deletion, history
+from octavo.chat import conversations, deletion, history, interruption
 from octavo.chat.events import ChatEvent
 from octavo.chat.models import Conversation, Message
 from octavo.chat.schemas import (
@@ -66,7 +66,7 @@ def resume_answer(id: UUID, query: ResumeAnswerQuery) -> Response:
 def stop_answer(id: UUID) -> Message:
     """Stop an answer and return its final state. `id` is that of the answer or of its question."""
     user_id = get_current_user().id
-    answer = answers.stop_answer(user_id, history.get_answer(user_id, id).id)
+    answer = interruption.stop_answer(user_id, history.get_answer(user_id, id).id)
     if answer is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"Message {id} was deleted")
     return answer

@@ -10,10 +10,12 @@ from flask import Flask, Response, current_app
 from octavo.accounts.auth import require_ai_consent
 from octavo.accounts.models import User
 from octavo.capabilities import require_capability
+from octavo.chat.completion import Turn
 from octavo.chat.follower import follow_answer
+from octavo.chat.prompts import Prompt
 from octavo.chat.relay import AnswerRelay
 from octavo.chat.supervisor import Supervisor
-from octavo.chat.turns import RepeatedRequestError, Turn
+from octavo.chat.turns import RepeatedRequestError
 from octavo.errors import ApiError, ErrorCode
 from octavo.services import get_settings
 
@@ -29,18 +31,17 @@ class AnswerStreams:
             self._slots = threading.BoundedSemaphore(get_settings().max_chat_stream_count)
 
     def start_answer(
-        self, user: User, message_id: UUID, begin_turn: Callable[[], Turn]
+        self, user: User, message_id: UUID, begin_turn: Callable[[], tuple[Turn, Prompt]]
     ) -> Response:
         """Stream a new answer, or the one that an earlier request with `message_id` began."""
         require_ai_consent(user)
         settings = require_capability(get_settings().chat)
+
+        def create_events() -> Iterator[bytes]:
+            return AnswerRelay(self._app, settings, *begin_turn()).generate_events(self._supervisor)
+
         try:
-            return self._stream_events(
-                lambda: AnswerRelay(self._app, settings, begin_turn()).generate_events(
-                    self._supervisor
-                ),
-                must_complete=True,
-            )
+            return self._stream_events(create_events, must_complete=True)
         except RepeatedRequestError:
             return self.resume_answer(user, message_id, offset=0)
 

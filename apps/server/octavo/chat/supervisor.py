@@ -12,7 +12,7 @@ from flask import Flask
 from sqlalchemy import Connection, text
 from sqlalchemy.exc import SQLAlchemyError
 
-from octavo.chat.answers import LEASE_DURATION
+from octavo.chat.models import LEASE_DURATION
 from octavo.database import db
 from octavo.providers.transport import AbortSignal
 

@@ -1,8 +1,8 @@
 from celery import shared_task
 
-from octavo.chat import answers
+from octavo.chat import interruption
 
 
 @shared_task
 def fail_expired_answers() -> None:
-    answers.fail_expired_answers()
+    interruption.fail_expired_answers()

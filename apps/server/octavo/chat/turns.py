@@ -1,17 +1,24 @@
 """Begins an answer: one transaction stores the messages, charges the quota and takes the lease."""
 
-from dataclasses import dataclass
 from uuid import UUID, uuid4
 
 from sqlalchemy import Uuid, bindparam, exists, select
 
 from octavo.accounts.models import User
 from octavo.characters.service import get_character
-from octavo.chat.answers import LEASE_DURATION, lock_idle_conversation
+from octavo.chat.completion import Turn
 from octavo.chat.conversations import set_preview
 from octavo.chat.deletion import remove_messages
 from octavo.chat.history import list_last_messages, select_messages
-from octavo.chat.models import Conversation, ConversationKind, Message, MessageRole, MessageStatus
+from octavo.chat.interruption import lock_idle_conversation
+from octavo.chat.models import (
+    LEASE_DURATION,
+    Conversation,
+    ConversationKind,
+    Message,
+    MessageRole,
+    MessageStatus,
+)
 from octavo.chat.plain_text import shorten_text
 from octavo.chat.prompts import CONTEXT_MESSAGE_COUNT, Prompt, plan_prompt
 from octavo.chat.schemas import MAX_TITLE_LENGTH, SendMessageRequest
@@ -22,6 +29,7 @@ from octavo.media.photos import retain_photos
 from octavo.quota.models import QuotaType
 from octavo.quota.service import charge_quota
 from octavo.revisions import Tombstone, find_owned_row, get_owned_row
+from octavo.search_terms import build_search_terms
 from octavo.transcripts.models import Transcript
 
 GENERATED_TITLE_LENGTH = 60
@@ -49,15 +57,6 @@ _SELECT_REQUEST_STATE = (
 
 class RepeatedRequestError(Exception):
     """The client UUID of the request already names a message."""
-
-
-@dataclass(frozen=True)
-class Turn:
-    conversation: Conversation
-    # None for a regeneration.
-    question: Message | None
-    answer: Message
-    prompt: Prompt
 
 
 def _read_conversation(
@@ -93,6 +92,7 @@ def _build_conversation(user: User, request: SendMessageRequest) -> Conversation
         document_id=request.document_id,
         transcript_id=request.transcript_id,
         title=shorten_text(title, MAX_TITLE_LENGTH),
+        search_terms=build_search_terms(user.id, title),
         next_position=0,
     )
 
@@ -115,6 +115,8 @@ def _build_answer(user: User, conversation: Conversation, position: int, revisio
         role=MessageRole.ASSISTANT,
         content="",
         status=MessageStatus.STREAMING,
+        # With the same columns as the question, both rows are inserted by one statement.
+        photo_ids=[],
         charged_on=charge_quota(user, QuotaType.MESSAGE),
         lease_expires_at=get_utc_now() + LEASE_DURATION,
     )
@@ -125,14 +127,11 @@ def _commit_turn(conversation: Conversation, new_messages: list[Message]) -> Non
     conversation.revision = answer.revision
     conversation.active_answer_id = answer.id
     conversation.updated_at = get_utc_now()
-    db.session.add(conversation)
-    # The messages refer to the conversation, and no relationship tells the session that.
-    db.session.flush()
-    db.session.add_all(new_messages)
+    db.session.add_all([conversation, *new_messages])
     db.session.commit()
 
 
-def begin_question(user: User, request: SendMessageRequest) -> Turn:
+def begin_question(user: User, request: SendMessageRequest) -> tuple[Turn, Prompt]:
     revision, conversation = lock_idle_conversation(
         user.id, lambda: _read_conversation(user.id, request.conversation_id, request.message_id)
     )
@@ -164,10 +163,10 @@ def begin_question(user: User, request: SendMessageRequest) -> Turn:
     conversation.next_position = answer.position + 1
     set_preview(conversation, question)
     _commit_turn(conversation, [question, answer])
-    return Turn(conversation, question, answer, prompt)
+    return Turn(conversation, question, answer), prompt
 
 
-def begin_regeneration(user: User, replaced_id: UUID, answer_id: UUID) -> Turn:
+def begin_regeneration(user: User, replaced_id: UUID, answer_id: UUID) -> tuple[Turn, Prompt]:
     # A successful regeneration has deleted the answer that its repeat would read.
     if find_owned_row(Message, user.id, answer_id):
         raise RepeatedRequestError
@@ -188,4 +187,4 @@ def begin_regeneration(user: User, replaced_id: UUID, answer_id: UUID) -> Turn:
     answer = _build_answer(user, conversation, replaced.position, revision)
     answer.id, answer.replaces_id = answer_id, replaced_id
     _commit_turn(conversation, [answer])
-    return Turn(conversation, None, answer, prompt)
+    return Turn(conversation, None, answer), prompt

@@ -1,8 +1,10 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
+import { hasErrorCode } from '../../api';
 import { useErrorMessage } from '../../i18n';
 import {
   selectGenerationDrafts,
@@ -24,6 +26,7 @@ export interface Generation {
 
 /** Submits the draft of `tool` as a job and opens its progress screen. */
 export function useGenerate(tool: GenerationTool): Generation {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const getErrorMessage = useErrorMessage();
@@ -54,6 +57,9 @@ export function useGenerate(tool: GenerationTool): Generation {
   }
 
   const isAttempted = attemptedDraft === draft;
-  const errorMessage = isAttempted && error !== null ? getErrorMessage(error) : null;
+  const failureMessage = hasErrorCode(error, 'not_found')
+    ? t('create.sourceMissing')
+    : getErrorMessage(error);
+  const errorMessage = isAttempted && error !== null ? failureMessage : null;
   return { isSubmitting: isPending, isAttempted, errorMessage, generate };
 }

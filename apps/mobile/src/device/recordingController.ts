@@ -20,12 +20,11 @@ export interface RecordingOptions {
 
 const INITIAL_STATE: RecordingState = { status: 'idle', durationSec: 0, level: 0 };
 
-export function createRecordingController({
-  audioRecorder,
-  audioFocus,
-}: Pick<Services, 'audioRecorder' | 'audioFocus'>) {
+export function createRecordingController(
+  { audioRecorder, audioFocus }: Pick<Services, 'audioRecorder' | 'audioFocus'>,
+  getOptions: () => RecordingOptions
+) {
   const changes = createEmitter();
-  const results = createEmitter<RecordedAudio>();
   let state = INITIAL_STATE;
   let recording: AudioRecording | null = null;
   let releaseFocus = () => {};
@@ -37,7 +36,7 @@ export function createRecordingController({
     changes.emit();
   }
 
-  async function start({ maxDurationSec, notification }: RecordingOptions) {
+  async function start() {
     if (state.status !== 'idle' && state.status !== 'failed') return;
     const ownStartId = ++startId;
     releaseFocus = audioFocus.acquire(pause);
@@ -48,12 +47,12 @@ export function createRecordingController({
         onProgress(progress) {
           if (state.status !== 'recording') return;
           updateState(progress);
-          if (progress.durationSec >= maxDurationSec) void stop();
+          if (progress.durationSec >= getOptions().maxDurationSec) void stop();
         },
         onInterruption: () => updateState({ status: 'paused', level: 0 }),
         onStopRequest: () => void stop(),
       },
-      notification
+      getOptions().notification
     );
     if (ownStartId !== startId) return void startedRecording?.stop();
     recording = startedRecording;
@@ -86,7 +85,7 @@ export function createRecordingController({
 
   async function stop() {
     const recorded = await closeRecording();
-    if (recorded) results.emit(recorded);
+    if (recorded) getOptions().onFinish(recorded);
     else if (recorded === null) updateState({ status: 'failed' });
   }
 
@@ -95,6 +94,5 @@ export function createRecordingController({
     actions: { pause, resume, stop, discard: async () => void (await closeRecording()) },
     getState: () => state,
     subscribe: changes.subscribe,
-    subscribeToResults: results.subscribe,
   };
 }

@@ -11,22 +11,19 @@ export type AudioRecordingControls = ReturnType<typeof useAudioRecording>;
 export function useAudioRecording(options: RecordingOptions) {
   const services = useServices();
   const microphone = usePermission('microphone');
-  const [controller] = useState(() => createRecordingController(services));
+  const optionsRef = useLatest(options);
+  const [controller] = useState(() =>
+    createRecordingController(services, () => optionsRef.current)
+  );
   const state = useSyncExternalStore(controller.subscribe, controller.getState);
   const [isPermissionRefused, setIsPermissionRefused] = useState(false);
-  const optionsRef = useLatest(options);
 
-  useEffect(() => {
-    const unsubscribe = controller.subscribeToResults(recorded =>
-      optionsRef.current.onFinish(recorded)
-    );
-    return () => void controller.actions.stop().then(unsubscribe);
-  }, [controller, optionsRef]);
+  useEffect(() => () => void controller.actions.stop(), [controller]);
 
   async function start() {
     const isGranted = await microphone.request();
     setIsPermissionRefused(!isGranted);
-    if (isGranted) await controller.start(options);
+    if (isGranted) await controller.start();
   }
 
   return {

@@ -1,6 +1,10 @@
-import { useState } from 'react';
-
 import { usePermission } from '../device';
+import {
+  microphoneToggled,
+  selectIsMicrophoneRequested,
+  useAppDispatch,
+  useAppSelector,
+} from '../state';
 
 export interface MicrophoneToggle {
   isEnabled: boolean;
@@ -13,13 +17,14 @@ export interface MicrophoneToggle {
 
 export function useMicrophoneToggle(): MicrophoneToggle {
   const permission = usePermission('microphone');
-  const [isRequested, setIsRequested] = useState(true);
+  const dispatch = useAppDispatch();
+  const isRequested = useAppSelector(selectIsMicrophoneRequested);
   const isEnabled = isRequested && !permission.isRefused;
   return {
     isEnabled,
     isPermissionMissing: isRequested && permission.isRefused,
     setEnabled(nextIsEnabled) {
-      setIsRequested(nextIsEnabled);
+      dispatch(microphoneToggled(nextIsEnabled));
       if (nextIsEnabled) void permission.request();
     },
     ensureAccess: async () => !isEnabled || permission.request(),

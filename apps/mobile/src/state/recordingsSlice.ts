@@ -22,8 +22,11 @@ const adapter = createEntityAdapter<Recording>({
 
 export const recordingsSlice = createSlice({
   name: 'recordings',
-  initialState: adapter.getInitialState(),
+  initialState: adapter.getInitialState({ isMicrophoneRequested: true }),
   reducers: {
+    microphoneToggled(state, action: PayloadAction<boolean>) {
+      state.isMicrophoneRequested = action.payload;
+    },
     recordingAdded: adapter.addOne,
     recordingRemoved: adapter.removeOne,
     recordingSavedToGallery(state, { payload: id }: PayloadAction<string>) {
@@ -32,7 +35,12 @@ export const recordingsSlice = createSlice({
   },
 });
 
-export const { recordingAdded, recordingSavedToGallery } = recordingsSlice.actions;
+export const { microphoneToggled, recordingAdded, recordingSavedToGallery } =
+  recordingsSlice.actions;
+
+export function selectIsMicrophoneRequested(state: RootState): boolean {
+  return state.recordings.isMicrophoneRequested;
+}
 
 /** Newest first. */
 export const selectRecordings = adapter.getSelectors(

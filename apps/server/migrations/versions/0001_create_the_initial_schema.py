@@ -338,6 +338,7 @@ def upgrade() -> None:
         sa.Column("result_id", sa.Uuid(), nullable=True),
         sa.Column("retry_job_id", sa.Uuid(), nullable=True),
         sa.Column("provider_job_id", sa.Text(), nullable=True),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column(
             "quota_type",

@@ -77,7 +77,7 @@ async def get_video(request: web.Request) -> web.Response:
         return web.json_response({"id": render_id, "status": "failed", "error": error}, status=500)
     progress = _get_progress(request, render)
     status = "completed" if progress == 1 else "in_progress"
-    return web.json_response({"id": render_id, "status": status, "progress": int(100 * progress)})
+    return web.json_response({"id": render_id, "status": status, "progress": round(100 * progress)})
 
 
 @routes.get("/v1/videos/{render_id}/content")

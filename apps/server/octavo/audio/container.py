@@ -32,6 +32,8 @@ def _has_known_signature(path: Path) -> bool:
 
 
 def get_audio_stream(container: InputContainer) -> AudioStream:
+    if not container.streams:
+        raise ApiError(ErrorCode.FILE_DAMAGED)
     if not container.streams.audio:
         raise ApiError(ErrorCode.NO_AUDIO_TRACK)
     stream = container.streams.audio[0]

@@ -1,7 +1,7 @@
 from collections.abc import Iterable
 from dataclasses import dataclass, field
 from pathlib import Path
-from typing import BinaryIO, cast
+from typing import cast
 
 import av
 import numpy as np
@@ -20,21 +20,21 @@ class Encoding:
 
 
 WAV = Encoding("wav", "pcm_s16le", "audio/wav")
-MUSIC_MP3 = Encoding("mp3", "libmp3lame", "audio/mpeg", {"b": "192k"})
-# MP4 seeks to the exact sample, whereas variable-bit-rate MP3 can miss by seconds.
-SPEECH_M4A = Encoding(
-    "ipod", "aac", "audio/mp4", {"b": "40k", "aac_coder": "fast"}, {"movflags": "faststart"}
-)
+# M4A seeks to the exact sample, whereas variable-bit-rate MP3 can miss by seconds. PyAV's MP3
+# encoder also overflows its output buffer at the end of a stream above about 100 kbit/s.
+_M4A_OPTIONS = {"movflags": "faststart"}
+MUSIC_M4A = Encoding("ipod", "aac", "audio/mp4", {"b": "192k", "aac_coder": "fast"}, _M4A_OPTIONS)
+SPEECH_M4A = Encoding("ipod", "aac", "audio/mp4", {"b": "40k", "aac_coder": "fast"}, _M4A_OPTIONS)
 
 
 def encode_audio(
     blocks: Iterable[Samples],
     sample_format: SampleFormat,
     encoding: Encoding,
-    output: Path | BinaryIO,
+    output_path: Path,
 ) -> None:
     with av.open(
-        output, "w", encoding.container, container_options=encoding.container_options
+        output_path, "w", encoding.container, container_options=encoding.container_options
     ) as container:
         stream = cast(
             AudioStream,

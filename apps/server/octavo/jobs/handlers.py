@@ -3,6 +3,7 @@
 from abc import ABC, abstractmethod
 from collections.abc import Callable, Iterable
 from dataclasses import dataclass
+from datetime import datetime
 from pathlib import Path
 from typing import Any, ClassVar
 from uuid import UUID
@@ -23,6 +24,7 @@ class JobContext:
     user_id: UUID
     job_id: UUID
     title: str
+    created_at: datetime
     input: dict[str, Any]
     provider_job_id: str | None
     # Deleted when the run ends.

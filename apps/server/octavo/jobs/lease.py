@@ -82,7 +82,7 @@ def claim_job(user_id: UUID, job_id: UUID) -> Job | None:
             return None
         job.lease_id, job.lease_expires_at = uuid4(), now + LEASE_DURATION
         if job.status == JobStatus.QUEUED:
-            job.status, job.revision = JobStatus.RUNNING, revision
+            job.status, job.started_at, job.revision = JobStatus.RUNNING, now, revision
     return job
 
 

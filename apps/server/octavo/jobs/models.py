@@ -56,6 +56,7 @@ class Job(SyncedRow):
     result_id: Mapped[uuid.UUID | None]
     retry_job_id: Mapped[uuid.UUID | None]
     provider_job_id: Mapped[str | None]
+    started_at: Mapped[datetime | None]
     finished_at: Mapped[datetime | None] = mapped_column(index=True)
 
     quota_type: Mapped[QuotaType]

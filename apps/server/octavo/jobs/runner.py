@@ -52,6 +52,7 @@ def _run_handler(job: Job, lease: Lease) -> JobResult | PendingResult:
             user_id=job.user_id,
             job_id=job.id,
             title=job.title,
+            created_at=job.created_at,
             input=job.input,
             provider_job_id=job.provider_job_id,
             temporary_directory=Path(directory),

@@ -8,7 +8,7 @@ import numpy as np
 from PIL import Image
 
 from octavo.audio.decoding import MUSIC_FORMAT, decode_audio
-from octavo.audio.encoding import MUSIC_MP3, encode_audio
+from octavo.audio.encoding import MUSIC_M4A, encode_audio
 from octavo.audio.levels import compute_waveform, measure_levels
 from octavo.database import db
 from octavo.errors import ApiError, ErrorCode
@@ -71,7 +71,7 @@ def build_song_item(
         user_id=user_id,
         id=media_id,
         type=MediaType.SONG,
-        mime_type=MUSIC_MP3.mime_type,
+        mime_type=MUSIC_M4A.mime_type,
         prompt=music_input.prompt,
         title=song_text.title,
         lyrics=song_text.lyrics,
@@ -79,9 +79,9 @@ def build_song_item(
         duration_sec=round(sum(map(len, blocks)) / MUSIC_FORMAT.rate_hz, 2),
         waveform=compute_waveform(levels),
     )
-    mp3_file = BytesIO()
-    encode_audio(blocks, MUSIC_FORMAT, MUSIC_MP3, mp3_file)
-    item.file_key = _store_file(item, "song.mp3", mp3_file.getvalue(), item.mime_type)
+    output_path = path.with_name("song.m4a")
+    encode_audio(blocks, MUSIC_FORMAT, MUSIC_M4A, output_path)
+    item.file_key = _store_file(item, output_path.name, output_path.read_bytes(), item.mime_type)
     return item
 
 

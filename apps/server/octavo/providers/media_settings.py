@@ -25,7 +25,8 @@ class ImageSettings(ProviderSettings):
 
 class VideoSettings(ProviderSettings):
     sizes: dict[str, Size] = Field(default={"16:9": "1280x720", "9:16": "720x1280"})
-    poll_interval_seconds: float = Field(default=3, ge=0)
+    min_poll_interval_seconds: float = Field(default=2, gt=0)
+    max_poll_interval_seconds: float = Field(default=15, gt=0)
 
 
 class MusicSettings(ProviderSettings):

@@ -6,6 +6,7 @@ from PIL import Image, ImageOps
 
 from octavo.accounts.models import User
 from octavo.capabilities import require_capability
+from octavo.database import get_utc_now
 from octavo.jobs.handlers import SLOW_QUEUE, JobContext, JobResult, PendingResult
 from octavo.jobs.inputs import VideoInput
 from octavo.jobs.models import Job, JobType
@@ -25,6 +26,8 @@ from octavo.services import get_settings
 
 logger = logging.getLogger(__name__)
 
+POLL_DELAY_FRACTION = 0.2
+
 
 class VideoHandler(GenerationHandler):
     """Each run starts the render, polls it once, or stores it. No worker waits for the provider."""
@@ -43,11 +46,13 @@ class VideoHandler(GenerationHandler):
         video_input = VideoInput.model_validate(context.input)
         if context.provider_job_id is None:
             render_id = _start_render(context, settings, video_input)
-            return PendingResult(render_id, None, settings.poll_interval_seconds)
+            return PendingResult(render_id, None, _get_poll_delay(context, settings))
         render = poll_render(settings, context.provider_job_id)
         if not render.is_completed:
             progress = render.progress_percent and render.progress_percent / 100
-            return PendingResult(context.provider_job_id, progress, settings.poll_interval_seconds)
+            return PendingResult(
+                context.provider_job_id, progress, _get_poll_delay(context, settings)
+            )
         path = context.temporary_directory / "video"
         download_render(settings, render, path)
         with convert_decoding_errors():
@@ -63,6 +68,13 @@ class VideoHandler(GenerationHandler):
                 # Not every service can cancel a render.
                 logger.info("The render of job_id=%s was not deleted: %s", job.id, error)
         super().release_resources(job)
+
+
+def _get_poll_delay(context: JobContext, settings: VideoSettings) -> float:
+    """Poll a long render less often, which delays its result by at most POLL_DELAY_FRACTION."""
+    age_seconds = (get_utc_now() - context.created_at).total_seconds()
+    delay_seconds = min(age_seconds * POLL_DELAY_FRACTION, settings.max_poll_interval_seconds)
+    return max(delay_seconds, settings.min_poll_interval_seconds)
 
 
 def _start_render(context: JobContext, settings: VideoSettings, video_input: VideoInput) -> str:

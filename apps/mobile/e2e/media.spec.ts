@@ -12,8 +12,8 @@ test('an answer becomes an image, and the image a video that plays', async ({
   page,
 }) => {
   const account = await app.signIn({ isPro: true });
-  await page.getByTestId('home-ask').fill('Describe a lighthouse');
-  await page.getByTestId('home-ask').press('Enter');
+  await page.getByTestId('ask-input').fill('Describe a lighthouse');
+  await page.getByTestId('ask-input').press('Enter');
 
   await page.getByTestId('answer-more').click();
   await page.getByText('Make an image').click();

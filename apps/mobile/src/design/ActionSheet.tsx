@@ -4,6 +4,7 @@ import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
 import { useDeferredAction } from './modalLifecycle';
 import { Sheet, type SheetProps } from './Sheet';
+import { SwitchTrack } from './Switch';
 
 export interface SheetAction extends Pick<
   ListRowProps,
@@ -12,6 +13,8 @@ export interface SheetAction extends Pick<
   label: string;
   /** Makes the action one option of a single choice. */
   isSelected?: boolean;
+  /** Makes the action a switch. */
+  isOn?: boolean;
   /** Runs after the sheet has closed. */
   onPress: () => void;
 }
@@ -20,17 +23,29 @@ interface ActionSheetProps extends Omit<SheetProps, 'children' | 'onClosed'> {
   actions: readonly SheetAction[];
 }
 
+function getStateProps({
+  isSelected,
+  isOn,
+}: Pick<SheetAction, 'isSelected' | 'isOn'>): Partial<ListRowProps> {
+  if (isOn !== undefined)
+    return { role: 'switch', 'aria-checked': isOn, indicator: <SwitchTrack value={isOn} /> };
+  if (isSelected === undefined) return {};
+  return {
+    role: 'radio',
+    'aria-checked': isSelected,
+    indicator: isSelected && <Icon icon={Check} color="accent" />,
+  };
+}
+
 export function ActionSheet({ actions, title, testID, ...visibility }: ActionSheetProps) {
   const { modalProps, closeAndRun } = useDeferredAction(visibility);
   return (
     <Sheet title={title} testID={testID} {...modalProps}>
-      {actions.map(({ label, isSelected, onPress, ...row }) => (
+      {actions.map(({ label, isSelected, isOn, onPress, ...row }) => (
         <ListRow
           key={label}
           title={label}
-          role={isSelected === undefined ? 'button' : 'radio'}
-          aria-checked={isSelected}
-          trailing={isSelected && <Icon icon={Check} color="accent" />}
+          {...getStateProps({ isSelected, isOn })}
           onPress={() => closeAndRun(onPress)}
           {...row}
         />

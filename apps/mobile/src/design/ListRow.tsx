@@ -18,6 +18,8 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   /** Muted text at the end of the row. */
   value?: string;
   hasChevron?: boolean;
+  /** Shows the row's state at the end of the pressable area. */
+  indicator?: ReactNode;
   /** Shown after the pressable area, so it may be a control of its own. */
   trailing?: ReactNode;
   isDestructive?: boolean;
@@ -31,6 +33,7 @@ export function ListRow({
   leading,
   value,
   hasChevron,
+  indicator,
   trailing,
   isDestructive,
   style,
@@ -59,6 +62,7 @@ export function ListRow({
           {value}
         </Text>
       ) : null}
+      {indicator}
       {hasChevron && <Icon icon={ChevronRight} size={18} color="textMuted" isDirectional />}
     </>
   );

@@ -7,6 +7,20 @@ import { Touchable } from './Touchable';
 
 const THUMB_TRAVEL = 20;
 
+/** The picture of a switch, for a row that is itself the control. */
+export function SwitchTrack({ value }: { value: boolean }) {
+  const { colors, isRtl } = useTheme();
+  const offset = Number(value) * (isRtl ? -THUMB_TRAVEL : THUMB_TRAVEL);
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(offset, { duration: durationsMs.fast }) }],
+  }));
+  return (
+    <View style={[styles.track, { backgroundColor: value ? colors.accent : colors.track }]}>
+      <Animated.View style={[styles.thumb, { backgroundColor: colors.onMedia }, thumbStyle]} />
+    </View>
+  );
+}
+
 interface SwitchProps {
   /** The accessibility label. */
   label: string;
@@ -17,11 +31,6 @@ interface SwitchProps {
 }
 
 export function Switch({ label, value, onValueChange, ...props }: SwitchProps) {
-  const { colors, isRtl } = useTheme();
-  const offset = Number(value) * (isRtl ? -THUMB_TRAVEL : THUMB_TRAVEL);
-  const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(offset, { duration: durationsMs.fast }) }],
-  }));
   return (
     <Touchable
       role="switch"
@@ -31,9 +40,7 @@ export function Switch({ label, value, onValueChange, ...props }: SwitchProps) {
       onPress={() => onValueChange(!value)}
       {...props}
     >
-      <View style={[styles.track, { backgroundColor: value ? colors.accent : colors.track }]}>
-        <Animated.View style={[styles.thumb, { backgroundColor: colors.onMedia }, thumbStyle]} />
-      </View>
+      <SwitchTrack value={value} />
     </Touchable>
   );
 }

@@ -79,7 +79,7 @@ export function TextField({
         {(footer || innerCounter) && (
           <View style={[styles.row, styles.footer]}>
             <View style={[styles.row, styles.fill]}>{footer}</View>
-            {innerCounter}
+            {innerCounter && <View style={styles.innerCounter}>{innerCounter}</View>}
           </View>
         )}
       </View>
@@ -100,5 +100,6 @@ const styles = StyleSheet.create({
   multilineFrame: { borderRadius: radii.card },
   input: { flex: 1, minHeight: 50 },
   multilineInput: { minHeight: 100, maxHeight: 240, paddingTop: 14, paddingBottom: spacing.sm },
+  innerCounter: { alignSelf: 'flex-end', minHeight: 32, justifyContent: 'center' },
   footer: { minHeight: MIN_TOUCH_SIZE, paddingBottom: spacing.md },
 });

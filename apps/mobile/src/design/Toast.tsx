@@ -91,7 +91,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
                 { backgroundColor: colors.surfaceRaised, borderColor: colors.track },
               ]}
             >
-              <Text variant="secondary" font="semibold" style={styles.message}>
+              <Text variant="secondary" font="semibold" numberOfLines={4} style={styles.message}>
                 {toast.message}
               </Text>
               {toast.action && (
@@ -123,5 +123,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     boxShadow: '0 6px 20px #00000033',
   },
-  message: { flex: 1, paddingVertical: 14 },
+  message: { flex: 1, marginVertical: 14 },
 });

@@ -44,7 +44,8 @@ export function JobProgress({ job }: { job: Job }) {
             <ErrorState
               testID="job-stopped"
               message={job.status === 'failed' ? getErrorMessage(job.error) : t('jobs.canceled')}
-              detail={t('jobs.notCharged')}
+              // The message for a provider error already states the refund.
+              detail={job.error === 'provider_error' ? undefined : t('jobs.notCharged')}
             />
             <Card>
               <Text selectable color="textSecondary">

@@ -1,10 +1,10 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Job } from '../api';
-import { Chip, IconButton, ListRow, ProgressBar, Text } from '../design';
+import { Chip, IconButton, ListRow, ProgressBar, spacing, Text } from '../design';
 import { isJobActive } from '../state';
 import { JobPicture } from './JobPicture';
 import { JOB_TOOLS } from './jobTools';
@@ -54,7 +54,12 @@ export function JobRow({ job, onPress }: JobRowProps) {
         onPress={onPress}
       />
       {isActive && job.progress !== null && (
-        <ProgressBar progress={job.progress} color={JOB_TOOLS[job.type]} label={job.title} />
+        <ProgressBar
+          progress={job.progress}
+          color={JOB_TOOLS[job.type]}
+          label={job.title}
+          style={styles.progress}
+        />
       )}
       {errorMessage !== null && (
         <Text role="alert" variant="secondary" color="danger">
@@ -64,3 +69,7 @@ export function JobRow({ job, onPress }: JobRowProps) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { marginBottom: spacing.sm },
+});

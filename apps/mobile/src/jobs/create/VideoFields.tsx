@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Chip, ChipRow } from '../../design';
 import { PhotoUploadNotice, type PhotoUpload } from '../../device';
@@ -55,6 +56,7 @@ export function VideoFields({ isPromptRequired, upload }: VideoFieldsProps) {
               key={durationSec}
               testID={`length-${durationSec}`}
               label={t('create.seconds', { seconds: durationSec })}
+              style={styles.option}
               isSelected={durationSec === draft.durationSec}
               onPress={() => updateDraft({ durationSec })}
             />
@@ -64,3 +66,7 @@ export function VideoFields({ isPromptRequired, upload }: VideoFieldsProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  option: { flex: 1 },
+});

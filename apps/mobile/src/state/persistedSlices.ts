@@ -23,6 +23,7 @@ export const PERSISTED_SLICES: { [Name in keyof RootState]?: SlicePersistence<Ro
   jobs: persistSyncedRows(),
   media: persistSyncedRows(),
   transcripts: persistSyncedRows(),
+  generationDrafts: {},
   recorder: {},
   recordings: {},
   chatOptions: { prepare: state => ({ ...state, hiddenIds: [] }) },

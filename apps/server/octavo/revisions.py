@@ -5,7 +5,7 @@ from datetime import datetime
 from enum import StrEnum
 from typing import Any, TypeVar
 
-from sqlalchemy import BigInteger, ForeignKey, Index, event, update
+from sqlalchemy import BigInteger, ForeignKey, Index, bindparam, event, update
 from sqlalchemy.orm import Mapped, Mapper, mapped_column
 
 from octavo.accounts.models import User
@@ -71,19 +71,23 @@ class AccountDeletedError(ApiError):
         super().__init__(ErrorCode.UNAUTHORIZED, "the account was deleted")
 
 
+# Built once: building a statement costs more CPU than running it, and every write runs this one.
+_INCREMENT_REVISION = (
+    update(User)
+    .where(User.id == bindparam("user_id"), User.deletion_requested_at.is_(None))
+    .values(revision=User.revision + 1)
+    .returning(User.revision)
+)
+
+
 def increment_revision(user_id: uuid.UUID) -> int:
     """Begin a write: lock the user's row until commit and return the revision of the change.
 
     The lock serializes one user's writes, so revisions increase in commit order and all
     transactions take their locks in one order. Read the rows to change after this call.
     """
-    revision = db.session.scalar(
-        update(User)
-        .where(User.id == user_id, User.deletion_requested_at.is_(None))
-        .values(revision=User.revision + 1)
-        .returning(User.revision),
-        execution_options={"synchronize_session": False},
-    )
+    db.session.flush()
+    revision = db.session.connection().scalar(_INCREMENT_REVISION, {"user_id": user_id})
     if revision is None:
         raise AccountDeletedError
     return revision

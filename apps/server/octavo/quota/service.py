@@ -3,7 +3,7 @@
 import uuid
 from datetime import UTC, date, datetime, time, timedelta
 
-from sqlalchemy import func, select, update
+from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from octavo.accounts.models import User
@@ -12,6 +12,20 @@ from octavo.errors import ApiError, ErrorCode
 from octavo.quota.limits import ATTEMPTS_PER_LIMIT_UNIT, get_daily_limit
 from octavo.quota.models import QuotaType, QuotaUsage
 from octavo.quota.schemas import QuotaCounter, QuotaCounters, QuotaSchema
+
+_amount = bindparam("amount", type_=QuotaUsage.used.type)
+# Built once: building this statement costs more CPU than running it.
+_CHARGE_QUOTA = (
+    insert(QuotaUsage)
+    .values(used=_amount, attempted=_amount)
+    .on_conflict_do_update(
+        constraint=QuotaUsage.__table__.primary_key.name,
+        set_={"used": QuotaUsage.used + _amount, "attempted": QuotaUsage.attempted + _amount},
+        where=(QuotaUsage.used + _amount <= bindparam("limit"))
+        & (QuotaUsage.attempted + _amount <= bindparam("attempt_limit")),
+    )
+    .returning(QuotaUsage.used)
+)
 
 
 def _get_reset_time(day: date) -> datetime:
@@ -47,19 +61,16 @@ def charge_quota(user: User, quota_type: QuotaType, amount: int = 1) -> date:
     """
     today = get_utc_now().date()
     limit = get_daily_limit(user, quota_type)
-    statement = (
-        insert(QuotaUsage)
-        .values(user_id=user.id, date=today, type=quota_type, used=amount, attempted=amount)
-        .on_conflict_do_update(
-            constraint=QuotaUsage.__table__.primary_key.name,
-            set_={"used": QuotaUsage.used + amount, "attempted": QuotaUsage.attempted + amount},
-            where=(QuotaUsage.used + amount <= limit)
-            & (QuotaUsage.attempted + amount <= limit * ATTEMPTS_PER_LIMIT_UNIT),
-        )
-        .returning(QuotaUsage.used)
-    )
+    parameters = {
+        "user_id": user.id,
+        "date": today,
+        "type": quota_type,
+        "amount": amount,
+        "limit": limit,
+        "attempt_limit": limit * ATTEMPTS_PER_LIMIT_UNIT,
+    }
     # The statement's condition does not apply to the day's first charge, which is an insert.
-    if amount > limit or db.session.scalar(statement) is None:
+    if amount > limit or db.session.connection().scalar(_CHARGE_QUOTA, parameters) is None:
         # A refused upsert still locks the row, so this reads the counts that refused it.
         _check_quota_on(today, user, quota_type, amount)
     return today

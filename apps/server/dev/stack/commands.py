@@ -10,8 +10,8 @@ def build_stand_in_command(port: int) -> list[str]:
     return ["dev.stand_in", "--port", str(port)]
 
 
-def build_api_command(port: int) -> list[str]:
-    return ["gunicorn", "dev.wsgi:app", "--bind", f"127.0.0.1:{port}", "--workers", "1"]
+def build_api_command(port: int, address: str = "127.0.0.1") -> list[str]:
+    return ["gunicorn", "dev.wsgi:app", "--bind", f"{address}:{port}", "--workers", "1"]
 
 
 def build_worker_command(queue: str, concurrency: int = 2) -> list[str]:

@@ -1,6 +1,7 @@
 """Migrates the database, then runs the API, workers, scheduler and stand-ins until a signal."""
 
 import argparse
+import os
 import signal
 import sys
 from pathlib import Path
@@ -25,13 +26,16 @@ def run_stack(environment: dict[str, str], api_port: int, stand_in_port: int) ->
     for signal_number in (signal.SIGINT, signal.SIGTERM, signal.SIGHUP):
         signal.signal(signal_number, lambda *_: stop_requested.set())
 
-    api_url = f"http://localhost:{api_port}"
+    # An iPhone has no port forwarding, so it needs this computer's address on the local network.
+    lan_address = os.environ.get("DEV_LAN_ADDRESS")
+    api_url = f"http://{lan_address or 'localhost'}:{api_port}"
+    api_command = commands.build_api_command(api_port, lan_address or "127.0.0.1")
     stand_in_url = f"http://localhost:{stand_in_port}"
     data_directory = Path(environment["DEV_DATA_DIRECTORY"])
     with ProcessGroup(environment | {"PUBLIC_URL": api_url, "STAND_IN_URL": stand_in_url}) as group:
         group.start_module("stand-in", commands.build_stand_in_command(stand_in_port))
         group.run_module("migration", commands.MIGRATE_COMMAND)
-        group.start_module("api", commands.build_api_command(api_port))
+        group.start_module("api", api_command)
         group.start_module("default worker", commands.build_worker_command("default"))
         group.start_module("slow worker", commands.build_worker_command("slow"))
         group.start_module("scheduler", commands.build_scheduler_command(data_directory))

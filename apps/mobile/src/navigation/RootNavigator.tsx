@@ -1,5 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { CharacterDetailScreen } from '../screens/CharacterDetailScreen';
+import { CharacterEditorScreen } from '../screens/CharacterEditorScreen';
+import { CharactersScreen } from '../screens/CharactersScreen';
 import { CodeScreen } from '../screens/CodeScreen';
 import { JobProgressScreen } from '../screens/JobProgressScreen';
 import { LanguageScreen } from '../screens/LanguageScreen';
@@ -8,6 +11,8 @@ import { PaywallScreen } from '../screens/PaywallScreen';
 import { PersonalInstructionsScreen } from '../screens/PersonalInstructionsScreen';
 import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { RecorderScreen } from '../screens/RecorderScreen';
+import { TranscribeScreen } from '../screens/TranscribeScreen';
+import { TranscriptScreen } from '../screens/TranscriptScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { type RootState, selectIsSignedIn, selectLanguage, useAppSelector } from '../state';
 import { TabNavigator } from './TabNavigator';
@@ -44,6 +49,11 @@ export function RootNavigator() {
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
           <Stack.Screen name="PersonalInstructions" component={PersonalInstructionsScreen} />
           <Stack.Screen name="Recorder" component={RecorderScreen} />
+          <Stack.Screen name="Characters" component={CharactersScreen} />
+          <Stack.Screen name="CharacterDetail" component={CharacterDetailScreen} />
+          <Stack.Screen name="CharacterEditor" component={CharacterEditorScreen} />
+          <Stack.Screen name="Transcribe" component={TranscribeScreen} />
+          <Stack.Screen name="Transcript" component={TranscriptScreen} />
         </Stack.Group>
       )}
       {/* Every phase has this screen; the key removes it from the stack when the phase changes. */}

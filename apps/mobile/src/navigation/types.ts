@@ -42,7 +42,7 @@ export type RootStackParamList = {
   Code: { email: string };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Chat: ChatParams | undefined;
-  Characters: undefined;
+  Characters: { tab?: 'library' | 'mine' } | undefined;
   CharacterDetail: { characterId: string };
   CharacterEditor: { characterId?: string; avatarMediaId?: string } | undefined;
   JobProgress: { jobId: string };

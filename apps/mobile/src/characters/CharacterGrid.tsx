@@ -1,0 +1,50 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+
+import type { Character } from '../api';
+import { radii, Skeleton, spacing } from '../design';
+import { CharacterCard } from './CharacterCard';
+
+const CELL_PADDING = spacing.md / 2;
+const SKELETON_CELLS = [0, 1, 2, 3, 4, 5];
+
+interface CharacterGridProps {
+  characters: Character[];
+  onOpen: (characterId: string) => void;
+}
+
+export function CharacterGrid({ characters, onOpen }: CharacterGridProps) {
+  return (
+    <FlashList
+      data={characters}
+      numColumns={2}
+      keyExtractor={character => character.id}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+      renderItem={({ item }) => (
+        <View style={styles.cell}>
+          <CharacterCard character={item} onPress={() => onOpen(item.id)} />
+        </View>
+      )}
+    />
+  );
+}
+
+export function CharacterGridSkeleton() {
+  return (
+    <View style={[styles.content, styles.skeleton]}>
+      {SKELETON_CELLS.map(index => (
+        <View key={index} style={styles.skeletonCell}>
+          <Skeleton width="100%" height={184} radius={radii.card} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.screen - CELL_PADDING, paddingBottom: spacing.lg },
+  cell: { flex: 1, padding: CELL_PADDING },
+  skeleton: { flexDirection: 'row', flexWrap: 'wrap' },
+  skeletonCell: { width: '50%', padding: CELL_PADDING },
+});

@@ -1,0 +1,93 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  CharacterGrid,
+  CharacterGridSkeleton,
+  CharacterLibrary,
+  selectOwnCharacters,
+} from '../characters';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  Header,
+  Screen,
+  SegmentedControl,
+  spacing,
+} from '../design';
+import { useErrorMessage } from '../i18n';
+import type { RootScreenProps } from '../navigation/types';
+import {
+  selectHasSynced,
+  selectSyncErrorCode,
+  syncNow,
+  useAppDispatch,
+  useAppSelector,
+} from '../state';
+
+const TABS = ['library', 'mine'] as const;
+
+export function CharactersScreen({ navigation, route }: RootScreenProps<'Characters'>) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const getErrorMessage = useErrorMessage();
+  const hasSynced = useAppSelector(selectHasSynced);
+  const syncErrorCode = useAppSelector(selectSyncErrorCode);
+  const ownCharacters = useAppSelector(selectOwnCharacters);
+  const selectedTab = route.params?.tab ?? 'library';
+
+  const openEditor = () => navigation.navigate('CharacterEditor');
+  const openDetail = (characterId: string) =>
+    navigation.navigate('CharacterDetail', { characterId });
+
+  function renderContent() {
+    if (!hasSynced && syncErrorCode) {
+      return (
+        <ErrorState
+          message={getErrorMessage(syncErrorCode)}
+          onRetry={() => void dispatch(syncNow())}
+        />
+      );
+    }
+    if (!hasSynced) return <CharacterGridSkeleton />;
+    if (selectedTab === 'library') return <CharacterLibrary onOpen={openDetail} />;
+    if (ownCharacters.length > 0)
+      return <CharacterGrid characters={ownCharacters} onOpen={openDetail} />;
+    return (
+      <EmptyState
+        tools={['chat', 'characters', 'image']}
+        message={t('characters.emptyMessage')}
+        action={{ label: t('characters.newTitle'), onPress: openEditor }}
+      />
+    );
+  }
+
+  return (
+    <Screen testID="characters-screen">
+      <Header title={t('tools.characters')} onBack={navigation.goBack}>
+        <Button
+          testID="character-create"
+          size="small"
+          icon={Plus}
+          label={t('characters.create')}
+          onPress={openEditor}
+        />
+      </Header>
+      <View style={styles.tabs}>
+        <SegmentedControl
+          testID="characters-tab"
+          options={TABS.map(value => ({ value, label: t(`characters.tabs.${value}`) }))}
+          value={selectedTab}
+          onChange={tab => navigation.setParams({ tab })}
+        />
+      </View>
+      {renderContent()}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
+});

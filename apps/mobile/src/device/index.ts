@@ -13,4 +13,5 @@ export * from './useMediaUrlRefresh';
 export * from './usePermission';
 export * from './usePhotoSourceActions';
 export * from './usePhotoUpload';
+export * from './useRemotePlayback';
 export * from './useUrlRefresh';

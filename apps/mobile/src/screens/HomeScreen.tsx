@@ -23,6 +23,8 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
             image: () => navigation.navigate('Create', { tool: 'image' }),
             video: () => navigation.navigate('Create', { tool: 'video' }),
             music: () => navigation.navigate('Create', { tool: 'music' }),
+            transcribe: () => navigation.navigate('Transcribe'),
+            characters: () => navigation.navigate('Characters'),
             recorder: () => navigation.navigate('Recorder'),
           }}
         />

@@ -1,4 +1,5 @@
 export * from './accountSlice';
+export * from './audioRecordingsSlice';
 export * from './awaitedJobsSlice';
 export * from './changes';
 export * from './chat';

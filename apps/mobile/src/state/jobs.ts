@@ -6,7 +6,7 @@ import { syncNow } from './sync';
 import type { AppThunk } from './thunk';
 
 /** Stores the job that `request` answers with, then syncs the quota that it changed. */
-function mutateJob(request: AppThunk<Promise<Job>>): AppThunk<Promise<Job>> {
+export function mutateJob(request: AppThunk<Promise<Job>>): AppThunk<Promise<Job>> {
   return async dispatch => {
     const job = await dispatch(request);
     dispatch(changesReceived({ jobs: [job] }));

@@ -26,6 +26,7 @@ export const PERSISTED_SLICES: { [Name in keyof RootState]?: SlicePersistence<Ro
   generationDrafts: {},
   recorder: {},
   recordings: {},
+  audioRecordings: {},
   chatOptions: { prepare: state => ({ ...state, hiddenIds: [] }) },
   threads: { prepare: prepareThreadsForStorage },
 };

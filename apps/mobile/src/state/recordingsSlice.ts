@@ -53,7 +53,10 @@ export function selectRecordingById(state: RootState, id: string): Recording | u
 
 /** True when signing out would delete the only copy of a recording. */
 export function selectHasUnsavedRecordings(state: RootState): boolean {
-  return selectRecordings(state).some(recording => !recording.isInGallery);
+  return (
+    state.audioRecordings.length > 0 ||
+    selectRecordings(state).some(recording => !recording.isInGallery)
+  );
 }
 
 /** Deletes the app's copy; the gallery keeps its own. */

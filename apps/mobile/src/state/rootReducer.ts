@@ -2,6 +2,7 @@ import { combineSlices, createAction, isAnyOf, type Reducer } from '@reduxjs/too
 
 import { api } from '../api';
 import { accountSlice } from './accountSlice';
+import { audioRecordingsSlice } from './audioRecordingsSlice';
 import { awaitedJobsSlice } from './awaitedJobsSlice';
 import { answerStreamsSlice } from './chat/answerStreamsSlice';
 import { chatOptionsSlice } from './chat/chatOptionsSlice';
@@ -19,6 +20,7 @@ import { syncSlice } from './syncSlice';
 const combinedReducer = combineSlices(
   api,
   accountSlice,
+  audioRecordingsSlice,
   connectivitySlice,
   entityReducers,
   preferencesSlice,

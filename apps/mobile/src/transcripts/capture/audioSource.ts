@@ -1,0 +1,25 @@
+import type { DeviceFile } from '../../native';
+
+const SECONDS_PER_MINUTE = 60;
+
+export const MAX_AUDIO_BYTES = 100 * 1024 * 1024;
+export const MAX_AUDIO_SEC = 60 * SECONDS_PER_MINUTE;
+
+/** Audio that is ready to be sent for transcription. */
+export interface AudioSource {
+  title: string;
+  file: DeviceFile;
+  /** Null when the phone cannot decode the file; the server then measures or refuses it. */
+  durationSec: number | null;
+  audioRecordingId?: string;
+}
+
+export function calculateCostMinutes(durationSec: number): number {
+  return Math.max(1, Math.ceil(durationSec / SECONDS_PER_MINUTE));
+}
+
+export function findExceededLimit({ file, durationSec }: AudioSource): 'size' | 'duration' | null {
+  if (file.sizeBytes > MAX_AUDIO_BYTES) return 'size';
+  // Encoders pad audio by a fraction of a second.
+  return Math.floor(durationSec ?? 0) > MAX_AUDIO_SEC ? 'duration' : null;
+}

@@ -1,0 +1,9 @@
+export { MAX_AUDIO_SEC } from './capture/audioSource';
+export { DeviceRecordings } from './capture/DeviceRecordings';
+export { RecentTranscripts } from './capture/RecentTranscripts';
+export { RecordingStage } from './capture/RecordingStage';
+export { SourceReview } from './capture/SourceReview';
+export { StartStage } from './capture/StartStage';
+export { useAudioSource } from './capture/useAudioSource';
+export { TranscriptActions } from './viewer/TranscriptActions';
+export { TranscriptBody } from './viewer/TranscriptBody';

@@ -1,0 +1,28 @@
+import { api } from '../../api';
+import { callApi, changesReceived, syncNow, type AppThunk } from '../../state';
+
+/** Fetches and stores a transcript with a fresh signed URL. */
+export function fetchTranscript(id: string): AppThunk<Promise<void>> {
+  return async dispatch => {
+    const transcript = await dispatch(callApi(api.endpoints.getTranscript, id));
+    dispatch(changesReceived({ transcripts: [transcript] }));
+  };
+}
+
+export function renameTranscript(id: string, title: string): AppThunk<Promise<void>> {
+  return async dispatch => {
+    const transcript = await dispatch(
+      callApi(api.endpoints.renameTranscript, { id, renameTranscriptRequest: { title } })
+    );
+    dispatch(changesReceived({ transcripts: [transcript] }));
+  };
+}
+
+export function deleteTranscript(id: string): AppThunk<Promise<void>> {
+  return async dispatch => {
+    const tombstone = await dispatch(callApi(api.endpoints.deleteTranscript, id));
+    dispatch(changesReceived({ tombstones: [tombstone] }));
+    // The job that made the transcript has lost its result.
+    void dispatch(syncNow());
+  };
+}

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+
+import { api, type Transcript } from '../../api';
+import { useToast } from '../../design';
+import { useFormatters } from '../../i18n';
+import { useCopyText } from '../../markdown';
+import { useServices, type DialogOutcome } from '../../native';
+import { formatPlainText, formatSubtitles } from './transcriptText';
+
+interface TranscriptExport {
+  isReady: boolean;
+  copyTranscript(): void;
+  shareText(): Promise<void>;
+  shareSubtitles(): Promise<void>;
+}
+
+const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|]/g;
+/** File systems allow 255 bytes, and a character takes up to four. */
+const MAX_FILE_NAME_CODE_POINTS = 60;
+
+export function useTranscriptExport({ id, title }: Transcript): TranscriptExport {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  const { files, share } = useServices();
+  const copyText = useCopyText();
+  const showToast = useToast();
+  const { data } = api.useListTranscriptSegmentsQuery(id);
+  const segments = data?.items ?? [];
+
+  function reportOutcome(outcome: DialogOutcome) {
+    if (outcome === 'failed') showToast({ message: t('errors.unknown') });
+  }
+
+  return {
+    isReady: data !== undefined,
+    copyTranscript: () => copyText(formatPlainText(segments, formatDuration)),
+    async shareText() {
+      reportOutcome(
+        await share.shareText(`${title}\n\n${formatPlainText(segments, formatDuration)}`)
+      );
+    },
+    async shareSubtitles() {
+      const baseName = [...title.replace(RESERVED_FILE_NAME_CHARACTERS, '-')]
+        .slice(0, MAX_FILE_NAME_CODE_POINTS)
+        .join('');
+      const result = await files.writeFile(formatSubtitles(segments), {
+        name: `${baseName}.srt`,
+        mimeType: 'application/x-subrip',
+      });
+      reportOutcome(result.status === 'written' ? await share.shareFile(result.file) : 'failed');
+    },
+  };
+}

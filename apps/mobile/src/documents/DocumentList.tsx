@@ -1,0 +1,82 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { EmptyState, ErrorState, SkeletonRows, spacing } from '../design';
+import { useErrorMessage } from '../i18n';
+import {
+  selectDocuments,
+  selectDocumentUploads,
+  selectHasSynced,
+  selectSyncErrorCode,
+  syncNow,
+  useAppDispatch,
+  useAppSelector,
+  useAsyncAction,
+} from '../state';
+import { DocumentCard } from './DocumentCard';
+import { UploadCard } from './UploadCard';
+
+const selectListItems = createSelector(
+  [selectDocumentUploads, selectDocuments],
+  (uploads, documents) => [
+    ...Object.values(uploads)
+      .filter(upload => !documents.some(({ id }) => id === upload.id))
+      .reverse(),
+    ...documents,
+  ]
+);
+
+function ListPlaceholder({ onRetry }: { onRetry: () => void }) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const hasSynced = useAppSelector(selectHasSynced);
+  const errorCode = useAppSelector(selectSyncErrorCode);
+  if (hasSynced) {
+    return (
+      <EmptyState
+        testID="documents-empty"
+        tools={['chat', 'pdf', 'transcribe']}
+        message={t('documents.empty')}
+        detail={t('chat.sourceHint.document')}
+      />
+    );
+  }
+  if (errorCode) return <ErrorState message={getErrorMessage(errorCode)} onRetry={onRetry} />;
+  return <SkeletonRows />;
+}
+
+/** `onRetry` receives the ID of the job that a retry starts. */
+export function DocumentList({ onRetry }: { onRetry: (jobId: string) => void }) {
+  const dispatch = useAppDispatch();
+  const items = useAppSelector(selectListItems);
+  const { run, isPending } = useAsyncAction();
+  const refresh = () => run(() => dispatch(syncNow()));
+  return (
+    // Not a FlashList, whose recycling would move a card's open menu or error to another card.
+    <FlatList
+      data={items}
+      keyExtractor={item => item.id}
+      renderItem={({ item }) =>
+        'file' in item ? (
+          <UploadCard upload={item} onRetry={onRetry} />
+        ) : (
+          <DocumentCard document={item} onRetry={onRetry} />
+        )
+      }
+      ListEmptyComponent={<ListPlaceholder onRetry={refresh} />}
+      contentContainerStyle={styles.content}
+      refreshing={isPending}
+      onRefresh={refresh}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: 10,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.sm,
+  },
+});

@@ -1,0 +1,57 @@
+import { addListener } from '@reduxjs/toolkit';
+
+import { api, ApiError, toApiError, type Job } from '../api';
+import type { DeviceFile } from '../native';
+import { changesReceived } from './changes';
+import { ensureAiConsent } from './consent';
+import {
+  documentUploadChanged,
+  documentUploadRemoved,
+  documentUploadStarted,
+} from './documentUploadsSlice';
+import { callApi, uploadFile } from './requests';
+import { syncNow } from './sync';
+import type { AppThunk } from './thunk';
+
+/** Never rejects: a failed upload stays listed with its error, and can be sent again under `id`. */
+export function uploadDocument(id: string, file: DeviceFile): AppThunk<Promise<void>> {
+  return async dispatch => {
+    const controller = new AbortController();
+    const stopListening = dispatch(
+      addListener({
+        predicate: action => documentUploadRemoved.match(action) && action.payload === id,
+        effect: () => controller.abort(),
+      })
+    );
+    dispatch(documentUploadStarted({ id, file }));
+    try {
+      if (!(await dispatch(ensureAiConsent()))) throw new ApiError('consent_required');
+      const job = await dispatch(
+        uploadFile<Job>({
+          url: '/documents',
+          file,
+          fields: { id },
+          signal: controller.signal,
+          onProgress: progress => dispatch(documentUploadChanged({ id, progress })),
+        })
+      );
+      dispatch(changesReceived({ jobs: [job] }));
+      // The sync brings the document, which takes the place of the upload in the list.
+      await dispatch(syncNow());
+      dispatch(documentUploadRemoved(id));
+    } catch (error) {
+      dispatch(documentUploadChanged({ id, errorCode: toApiError(error).code }));
+    } finally {
+      stopListening();
+    }
+  };
+}
+
+/** Also cancels and refunds a document that is still being processed. */
+export function deleteDocument(id: string): AppThunk<Promise<void>> {
+  return async dispatch => {
+    const tombstone = await dispatch(callApi(api.endpoints.deleteDocument, id));
+    dispatch(changesReceived({ tombstones: [tombstone] }));
+    void dispatch(syncNow());
+  };
+}

@@ -1,2 +1,3 @@
+export { ChatView } from './ChatView';
 export { ChatList } from './list/ChatList';
-export { ConversationRow } from './list/ConversationRow';
+export { RecentConversations, useHasConversations } from './list/RecentConversations';

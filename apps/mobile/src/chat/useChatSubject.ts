@@ -23,6 +23,8 @@ export interface ChatSubject extends Pick<
 > {
   conversationId: string;
   conversation: Conversation | undefined;
+  /** The conversation is not new, yet this device lacks it: it is deleted or not synced. */
+  isMissing: boolean;
   character: Character | undefined;
   document: Document | undefined;
   transcript: Transcript | undefined;
@@ -52,10 +54,12 @@ export function useChatSubject(params: ChatParams): ChatSubject {
       ? selectDefaultCharacter(state)
       : selectCharacterById(state, characterId)
   );
+  const isDeleted = useAppSelector(state => conversationId in state.conversations.deletedRevisions);
   const kindWithoutDocument = transcriptId ? 'transcript' : 'chat';
   return {
     conversationId,
     conversation,
+    isMissing: !conversation && (isDeleted || params.conversationId !== undefined),
     kind: conversation?.kind ?? (documentId ? 'document' : kindWithoutDocument),
     character,
     characterId: character?.id ?? null,

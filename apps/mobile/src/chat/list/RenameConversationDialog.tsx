@@ -1,10 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Conversation } from '../../api';
 import { PromptDialog } from '../../design';
 import { useErrorMessage } from '../../i18n';
-import { updateConversation, useAppDispatch } from '../../state';
+import { updateConversation, useAppDispatch, useAsyncAction } from '../../state';
 
 const MAX_TITLE_CODE_POINTS = 100;
 
@@ -21,21 +20,13 @@ export function RenameConversationDialog({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const getErrorMessage = useErrorMessage();
-  const [isSaving, setIsSaving] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const { run, isPending, error, clearError } = useAsyncAction();
 
   async function saveTitle(title: string) {
-    setIsSaving(true);
-    try {
-      await dispatch(
-        updateConversation(conversation.id, { title, previousTitle: conversation.title })
-      );
-      modalProps.onClose();
-    } catch (error) {
-      setErrorMessage(getErrorMessage(error));
-    } finally {
-      setIsSaving(false);
-    }
+    await dispatch(
+      updateConversation(conversation.id, { title, previousTitle: conversation.title })
+    );
+    modalProps.onClose();
   }
 
   return (
@@ -46,10 +37,10 @@ export function RenameConversationDialog({
       initialValue={conversation.title}
       maxCodePoints={MAX_TITLE_CODE_POINTS}
       confirmLabel={t('common.save')}
-      isLoading={isSaving}
-      error={errorMessage}
-      onSubmit={title => void saveTitle(title)}
-      onClosed={() => setErrorMessage(undefined)}
+      isLoading={isPending}
+      error={error ? getErrorMessage(error) : undefined}
+      onSubmit={title => run(() => saveTitle(title))}
+      onClosed={clearError}
     />
   );
 }

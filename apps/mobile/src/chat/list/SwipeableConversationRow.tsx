@@ -1,10 +1,9 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Conversation } from '../../api';
 import { spacing, SwipeRow } from '../../design';
-import { useServices } from '../../native';
+import { useMenuTrigger } from '../useMenuTrigger';
 import { ConversationRow } from './ConversationRow';
 
 interface SwipeableConversationRowProps {
@@ -18,13 +17,7 @@ export const SwipeableConversationRow = memo(function SwipeableConversationRow({
   onDelete,
   onMenuRequest,
 }: SwipeableConversationRowProps) {
-  const { t } = useTranslation();
-  const { haptics } = useServices();
-
-  function openMenu() {
-    haptics.trigger('impact');
-    onMenuRequest(conversation.id);
-  }
+  const { onLongPress, accessibilityProps } = useMenuTrigger(() => onMenuRequest(conversation.id));
 
   // The key keeps a recycled row from inheriting another conversation's open swipe.
   return (
@@ -39,12 +32,12 @@ export const SwipeableConversationRow = memo(function SwipeableConversationRow({
           style={styles.row}
           accessibilityActions={[
             ...accessibilityActions,
-            { name: 'menu', label: t('common.more') },
+            ...accessibilityProps.accessibilityActions,
           ]}
           onAccessibilityAction={event =>
-            event.nativeEvent.actionName === 'menu' ? openMenu() : onAccessibilityAction?.(event)
+            event.nativeEvent.actionName === 'menu' ? onLongPress() : onAccessibilityAction?.(event)
           }
-          onLongPress={openMenu}
+          onLongPress={onLongPress}
         />
       )}
     </SwipeRow>

@@ -1,6 +1,6 @@
 import type { Conversation } from '../api';
 import { Avatar, ToolIcon } from '../design';
-import { CharacterAvatar } from '../device/CharacterAvatar';
+import { CharacterAvatar } from '../device';
 import { selectCharacterById, useAppSelector } from '../state';
 
 interface ConversationAvatarProps {

@@ -1,3 +1,3 @@
 export { ChatView } from './ChatView';
 export { ChatList } from './list/ChatList';
-export { RecentConversations, useHasConversations } from './list/RecentConversations';
+export { ConversationRow } from './list/ConversationRow';

@@ -55,19 +55,20 @@ export function useAnswerFeedback(conversationId: string, readAloud: ReadAloud):
     else AccessibilityInfo.announceForAccessibility(createPreviewText(answer.content));
   });
 
-  useEffect(
-    () =>
-      dispatch(
-        addListener.withTypes<RootState>()({
-          actionCreator: answerEnded,
-          effect({ payload: answer }, { getOriginalState }) {
-            // The stream and a stop request can both deliver the same end.
-            const { messages } = selectThread(getOriginalState(), conversationId);
-            if (messages.some(({ id, status }) => id === answer.id && status === 'streaming'))
-              handleEndRef.current(answer);
-          },
-        })
-      ),
-    [conversationId, dispatch, handleEndRef]
-  );
+  useEffect(() => {
+    const removeListener = dispatch(
+      addListener({
+        actionCreator: answerEnded,
+        effect({ payload: answer }, { getOriginalState }) {
+          // The stream and a stop request can both deliver the same end.
+          const { messages } = selectThread(getOriginalState() as RootState, conversationId);
+          const wasStreaming = messages.some(
+            ({ id, status }) => id === answer.id && status === 'streaming'
+          );
+          if (wasStreaming) handleEndRef.current(answer);
+        },
+      })
+    );
+    return () => removeListener();
+  }, [conversationId, dispatch, handleEndRef]);
 }

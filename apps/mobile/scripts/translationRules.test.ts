@@ -1,6 +1,3 @@
-// The Jest set-up installs the app's `Intl.PluralRules` polyfill, which starts with English only.
-import '@formatjs/intl-pluralrules/locale-data/pl.js';
-
 import { findCatalogProblems, findUnusedKeys, flattenCatalog } from './translationRules';
 
 function findProblems(english, translated, tag = 'de') {

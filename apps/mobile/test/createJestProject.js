@@ -2,7 +2,6 @@ const path = require('node:path');
 
 // These packages publish ES modules or untranspiled sources, which Jest must pass through Babel.
 const UNTRANSPILED_PACKAGES = [
-  '@formatjs',
   '@react-native',
   '@react-navigation',
   '@reduxjs',

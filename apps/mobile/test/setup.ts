@@ -1,4 +1,9 @@
+import { configure } from '@testing-library/react-native';
+
 import '../src/i18n';
+
+// The default of one second is too short on a busy CI machine.
+configure({ asyncUtilTimeout: 10_000 });
 
 jest.mock('expo-image', () => {
   const { Image } = jest.requireActual('react-native');

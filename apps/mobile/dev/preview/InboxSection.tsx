@@ -1,4 +1,4 @@
-import { findSignInCode, useInbox } from './useInbox';
+import { useInbox } from './useInbox';
 
 const VISIBLE_MAIL_COUNT = 3;
 
@@ -10,10 +10,7 @@ export function InboxSection() {
       {inbox === null && <p>Waiting for the stand-in server…</p>}
       {inbox?.length === 0 && <p>Sign-in codes arrive here.</p>}
       {inbox?.slice(0, VISIBLE_MAIL_COUNT).map((mail, index) => (
-        <div key={inbox.length - index} className="row">
-          <p>{mail.subject}</p>
-          <strong>{findSignInCode(mail)}</strong>
-        </div>
+        <p key={inbox.length - index}>{mail.subject}</p>
       ))}
     </section>
   );

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { findSignInCode, useInbox } from './useInbox';
+import { useInbox } from './useInbox';
 
 /** Shows sign-in mail that arrives while the page is open, where there is no room for the panel. */
 export function MailBanner() {
@@ -12,9 +12,7 @@ export function MailBanner() {
   if (!inbox || !newestMail || seenCount === null || inbox.length <= seenCount) return null;
   return (
     <aside className="mail-banner" dir="ltr">
-      <span>
-        Mail: sign-in code <strong>{findSignInCode(newestMail)}</strong>
-      </span>
+      <span>Mail: {newestMail.subject}</span>
       <button onClick={() => setSeenCount(inbox.length)}>Dismiss</button>
     </aside>
   );

@@ -5,9 +5,9 @@ import { standInUrl } from './parameters';
 
 const POLL_INTERVAL_MS = 1500;
 
-export interface Mail {
+interface Mail {
+  /** Contains the sign-in code. */
   subject: string;
-  text: string;
 }
 
 /** Returns the stand-in's mail, newest first, or null until the stand-in has answered. */
@@ -27,8 +27,4 @@ export function useInbox(): Mail[] | null {
   }, []);
 
   return inbox;
-}
-
-export function findSignInCode(mail: Mail): string | undefined {
-  return /\d{6}/.exec(mail.text)?.[0];
 }

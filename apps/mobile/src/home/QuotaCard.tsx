@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
   meters: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   // A meter is at least as wide as its label, so long labels and large text wrap to another row.
   meter: { flexGrow: 1, minWidth: '16%' },
-  thirdWidth: { minWidth: '30%' },
+  thirdWidth: { flexBasis: '30%' },
   label: { marginBottom: 6, fontSize: 11 },
 });

@@ -1,6 +1,5 @@
-// i18next needs `Intl.PluralRules`, whose polyfill needs `Intl.Locale`. Hermes has neither.
-import '@formatjs/intl-locale/polyfill-force.js';
-import '@formatjs/intl-pluralrules/polyfill-force.js';
+// Hermes has no `Intl.PluralRules`, which i18next needs to choose a plural form.
+import 'intl-pluralrules';
 
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
@@ -12,7 +11,7 @@ import {
   LANGUAGES,
   type LanguageTag,
 } from './languages';
-import { PLURAL_RULE_LOADERS, TRANSLATION_LOADERS } from './loaders';
+import { TRANSLATION_LOADERS } from './loaders';
 import english from './locales/en.json';
 
 declare module 'i18next' {
@@ -23,7 +22,6 @@ declare module 'i18next' {
 
 export const i18n = createInstance();
 
-PLURAL_RULE_LOADERS[DEFAULT_LANGUAGE]();
 void i18n.use(initReactI18next).init({
   lng: DEFAULT_LANGUAGE,
   fallbackLng: DEFAULT_LANGUAGE,
@@ -36,7 +34,6 @@ void i18n.use(initReactI18next).init({
 
 /** Loads the translations of `tag` and makes it the interface language. */
 export async function activateLanguage(tag: LanguageTag): Promise<void> {
-  PLURAL_RULE_LOADERS[tag]();
   i18n.addResourceBundle(tag, 'translation', TRANSLATION_LOADERS[tag]());
   await i18n.changeLanguage(tag);
 }

@@ -22,10 +22,11 @@ export function callApi<Argument, Result>(
 ): AppThunk<Promise<Result>> {
   return async (dispatch, getState) => {
     const token = selectToken(getState());
-    const result = await dispatch(endpoint.initiate(argument, SINGLE_CALL_OPTIONS)).unwrap();
-    // The result must not reach the state of a later session.
+    const request = dispatch(endpoint.initiate(argument, SINGLE_CALL_OPTIONS)).unwrap();
+    await Promise.allSettled([request]);
+    // Neither a result nor an error may reach the state of a later session.
     if (selectToken(getState()) !== token) throw new ApiError('canceled');
-    return result;
+    return request;
   };
 }
 

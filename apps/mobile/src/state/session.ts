@@ -1,4 +1,5 @@
 import { api, type User } from '../api';
+import { getActiveLanguage } from '../i18n';
 import { changesReceived } from './changes';
 import { applyLanguage } from './language';
 import {
@@ -38,6 +39,8 @@ function clearAccountData(): AppThunk<Promise<void>> {
 function resetSession(): AppThunk<Promise<void>> {
   return (dispatch, _getState, { apiClient, services }) => {
     apiClient.abortAll();
+    // A token that outlived a reinstall skipped the language question; it is not asked afterwards.
+    dispatch(preferencesChanged({ language: getActiveLanguage().tag }));
     dispatch(sessionEnded());
     dispatch(api.util.resetApiState());
     return services.secureStorage.clear();

@@ -33,6 +33,8 @@ export function createStore(services: Services): AppStore {
       })
         .prepend(createListenerMiddleware().middleware)
         .concat(api.middleware),
+    // The default waits for an animation frame, and a backgrounded app gets none.
+    enhancers: getDefaultEnhancers => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
   return store;
 }

@@ -4,8 +4,10 @@ import { api } from '../api';
 import { useServices } from '../native';
 import { connectionChanged, selectIsConnected, selectIsServerReachable } from './connectivitySlice';
 import { useAppDispatch, useAppSelector } from './hooks';
+import { callApi } from './requests';
+import { useIsForeground } from './useIsForeground';
 
-const PROBE_INTERVAL_MS = 3000;
+const PROBE_INTERVAL_MS = 2000;
 
 /** Tracks the network, and probes an unreachable server until it answers again. */
 export function useConnectivityMonitor(): void {
@@ -13,15 +15,18 @@ export function useConnectivityMonitor(): void {
   const dispatch = useAppDispatch();
   const isConnected = useAppSelector(selectIsConnected);
   const isServerReachable = useAppSelector(selectIsServerReachable);
+  const shouldProbe = useIsForeground() && isConnected && !isServerReachable;
 
   useEffect(
     () => network.subscribe(hasConnection => dispatch(connectionChanged(hasConnection))),
     [dispatch, network]
   );
 
-  // The result is unused: the API client records reachability for every response.
-  api.useGetHealthQuery(undefined, {
-    skip: !isConnected || isServerReachable,
-    pollingInterval: PROBE_INTERVAL_MS,
-  });
+  useEffect(() => {
+    if (!shouldProbe) return;
+    // The outcome is ignored here, because the API client records reachability for every request.
+    const probeServer = () => dispatch(callApi(api.endpoints.getHealth, undefined)).catch(() => {});
+    const timer = setInterval(probeServer, PROBE_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [dispatch, shouldProbe]);
 }

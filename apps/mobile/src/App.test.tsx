@@ -1,0 +1,48 @@
+import { render, screen, waitFor } from '@testing-library/react-native';
+
+import {
+  buildSyncPage,
+  buildUser,
+  createFakeApi,
+  createFakeServices,
+  NETWORK_FAILURE,
+} from '../test';
+import { App } from './App';
+import { PLAN_IDS } from './native';
+import { STORAGE_KEYS } from './state';
+
+async function createSignedInServices() {
+  const services = createFakeServices();
+  await services.secureStorage.setItem(STORAGE_KEYS.token, 'token');
+  return services;
+}
+
+test('asks for the language on first launch', async () => {
+  createFakeApi();
+
+  render(<App services={createFakeServices()} />);
+
+  expect(await screen.findByRole('radio', { name: 'English' })).toBeChecked();
+});
+
+test('syncs when an unreachable server answers the probe', async () => {
+  const server = createFakeApi();
+  server.respond('GET /sync', NETWORK_FAILURE, buildSyncPage());
+  server.respond('GET /health', { status: 'ok' });
+
+  render(<App services={await createSignedInServices()} />);
+
+  expect(await screen.findByText('Nothing yet — start with a tool')).toBeOnTheScreen();
+});
+
+test('sends an unfinished transaction again at launch', async () => {
+  const server = createFakeApi();
+  server.respond('GET /sync', buildSyncPage());
+  server.respond('POST /purchases', buildUser({ isPro: true }));
+  const services = await createSignedInServices();
+  const { transaction } = await services.billing.purchase(PLAN_IDS.year, 'user-1');
+
+  render(<App services={services} />);
+
+  await waitFor(() => expect(services.billing.finishTransaction).toHaveBeenCalledWith(transaction));
+});

@@ -5,6 +5,8 @@ export * from './changes';
 export * from './chat';
 export * from './connectivitySlice';
 export * from './consent';
+export * from './documents';
+export * from './documentUploadsSlice';
 export * from './entities';
 export * from './generationDraftsSlice';
 export * from './hooks';

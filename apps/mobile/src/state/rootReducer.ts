@@ -8,6 +8,7 @@ import { answerStreamsSlice } from './chat/answerStreamsSlice';
 import { chatOptionsSlice } from './chat/chatOptionsSlice';
 import { threadsSlice } from './chat/threadsSlice';
 import { connectivitySlice } from './connectivitySlice';
+import { documentUploadsSlice } from './documentUploadsSlice';
 import { entityReducers } from './entities';
 import { generationDraftsSlice } from './generationDraftsSlice';
 import { preferencesSlice } from './preferencesSlice';
@@ -22,6 +23,7 @@ const combinedReducer = combineSlices(
   accountSlice,
   audioRecordingsSlice,
   connectivitySlice,
+  documentUploadsSlice,
   entityReducers,
   preferencesSlice,
   promptsSlice,

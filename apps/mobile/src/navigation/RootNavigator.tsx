@@ -4,6 +4,8 @@ import { CharacterDetailScreen } from '../screens/CharacterDetailScreen';
 import { CharacterEditorScreen } from '../screens/CharacterEditorScreen';
 import { CharactersScreen } from '../screens/CharactersScreen';
 import { CodeScreen } from '../screens/CodeScreen';
+import { DocumentPageScreen } from '../screens/DocumentPageScreen';
+import { DocumentsScreen } from '../screens/DocumentsScreen';
 import { JobProgressScreen } from '../screens/JobProgressScreen';
 import { LanguageScreen } from '../screens/LanguageScreen';
 import { MediaViewerScreen } from '../screens/MediaViewerScreen';
@@ -11,6 +13,7 @@ import { PaywallScreen } from '../screens/PaywallScreen';
 import { PersonalInstructionsScreen } from '../screens/PersonalInstructionsScreen';
 import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { RecorderScreen } from '../screens/RecorderScreen';
+import { SearchScreen } from '../screens/SearchScreen';
 import { TranscribeScreen } from '../screens/TranscribeScreen';
 import { TranscriptScreen } from '../screens/TranscriptScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
@@ -52,6 +55,9 @@ export function RootNavigator() {
           <Stack.Screen name="Characters" component={CharactersScreen} />
           <Stack.Screen name="CharacterDetail" component={CharacterDetailScreen} />
           <Stack.Screen name="CharacterEditor" component={CharacterEditorScreen} />
+          <Stack.Screen name="Documents" component={DocumentsScreen} />
+          <Stack.Screen name="DocumentPage" component={DocumentPageScreen} />
+          <Stack.Screen name="Search" component={SearchScreen} />
           <Stack.Screen name="Transcribe" component={TranscribeScreen} />
           <Stack.Screen name="Transcript" component={TranscriptScreen} />
         </Stack.Group>

@@ -5,6 +5,7 @@ import { APP_NAME } from '../i18n';
 import { ActiveJobs, JobsButton } from '../jobs';
 import { RecentMedia, useHasRecentMedia } from '../media';
 import type { TabScreenProps } from '../navigation/types';
+import { SearchButton } from '../search';
 import { selectVisibleConversations, useAppSelector } from '../state';
 
 const RECENT_CONVERSATION_COUNT = 3;
@@ -16,6 +17,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
   return (
     <Screen testID="home-screen" hasTabBar>
       <Header title={APP_NAME} leading={<Logo size={30} />}>
+        <SearchButton testID="home-search" />
         <JobsButton />
       </Header>
       <FormScrollView>
@@ -29,6 +31,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
             image: () => navigation.navigate('Create', { tool: 'image' }),
             video: () => navigation.navigate('Create', { tool: 'video' }),
             music: () => navigation.navigate('Create', { tool: 'music' }),
+            pdf: () => navigation.navigate('Documents'),
             transcribe: () => navigation.navigate('Transcribe'),
             characters: () => navigation.navigate('Characters'),
             recorder: () => navigation.navigate('Recorder'),

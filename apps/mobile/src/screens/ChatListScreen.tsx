@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ChatList } from '../chat';
 import { Button, Header, Screen } from '../design';
 import type { TabScreenProps } from '../navigation/types';
+import { SearchButton } from '../search';
 import { syncNow, useAppDispatch } from '../state';
 
 export function ChatListScreen({ navigation }: TabScreenProps<'ChatList'>) {
@@ -15,6 +16,7 @@ export function ChatListScreen({ navigation }: TabScreenProps<'ChatList'>) {
   return (
     <Screen testID="chat-list-screen" hasTabBar>
       <Header title={t('chatList.title')}>
+        <SearchButton testID="chat-list-search" />
         <Button
           testID="new-chat"
           size="small"

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { CharacterDetailScreen } from '../screens/CharacterDetailScreen';
 import { CharacterEditorScreen } from '../screens/CharacterEditorScreen';
 import { CharactersScreen } from '../screens/CharactersScreen';
+import { ChatScreen } from '../screens/ChatScreen';
 import { CodeScreen } from '../screens/CodeScreen';
 import { DocumentPageScreen } from '../screens/DocumentPageScreen';
 import { DocumentsScreen } from '../screens/DocumentsScreen';
@@ -42,6 +43,7 @@ export function RootNavigator() {
       {phase === 'signedIn' && (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Chat" component={ChatScreen} />
           <Stack.Screen
             name="Paywall"
             component={PaywallScreen}

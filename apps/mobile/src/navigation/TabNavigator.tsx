@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { ChatListScreen } from '../screens/ChatListScreen';
 import { CreateScreen } from '../screens/CreateScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { LibraryScreen } from '../screens/LibraryScreen';
@@ -13,6 +14,7 @@ export function TabNavigator() {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="ChatList" component={ChatListScreen} />
       <Tab.Screen name="Create" component={CreateScreen} />
       <Tab.Screen name="Library" component={LibraryScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />

@@ -1,4 +1,5 @@
 export * from './CachedImage';
+export * from './CharacterAvatar';
 export * from './MediaThumbnail';
 export * from './PermissionNotice';
 export * from './PhotoImage';

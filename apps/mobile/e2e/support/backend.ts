@@ -15,6 +15,7 @@ export interface Account {
 export interface FaultConfig {
   failureMode?: 'error' | 'refusal' | 'timeout' | 'disconnect' | null;
   delayMs?: number;
+  tokenIntervalMs?: number;
 }
 
 /** The real API and the stand-in server that the tests run against. */

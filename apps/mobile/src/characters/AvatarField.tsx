@@ -30,7 +30,7 @@ export function AvatarField({ form, picker }: AvatarFieldProps) {
   function handlePromptSubmit(text: string) {
     setPrompt(text);
     setIsPromptVisible(false);
-    void picker.generateAvatar(text);
+    picker.generateAvatar(text);
   }
 
   return (

@@ -1,15 +1,15 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 
-import { api, isHandledError, type Photo } from '../api';
+import { api, type Photo } from '../api';
 import { useAwaitedJob, useLatest } from '../device';
 import { useErrorMessage } from '../i18n';
-import { callApi, isJobActive, submitJob, useAppDispatch } from '../state';
+import { callApi, isJobActive, submitJob, useAppDispatch, useAsyncAction } from '../state';
 
 interface GeneratedAvatar {
   isGenerating: boolean;
   errorMessage: string | null;
-  generateAvatar(prompt: string): Promise<void>;
+  generateAvatar(prompt: string): void;
 }
 
 /** Makes an avatar photo from a new image job, or from the existing image `initialMediaId`. */
@@ -19,44 +19,33 @@ export function useGeneratedAvatar(
 ): GeneratedAvatar {
   const dispatch = useAppDispatch();
   const getErrorMessage = useErrorMessage();
-  const onReadyRef = useLatest(onReady);
+  const submission = useAsyncAction();
+  const copy = useAsyncAction();
   const [jobId, setJobId] = useState<string | null>(null);
-  const [isRequesting, setIsRequesting] = useState(false);
-  const [requestError, setRequestError] = useState<unknown>(null);
 
-  const awaitRequest = useCallback(async (request: Promise<void>) => {
-    setIsRequesting(true);
-    setRequestError(null);
-    await request.catch(error => setRequestError(isHandledError(error) ? null : error));
-    setIsRequesting(false);
-  }, []);
+  function copyImage(mediaId: string) {
+    const argument = { id: mediaId, copyPhotoRequest: { id: createUuid() } };
+    copy.run(() => dispatch(callApi(api.endpoints.createPhotoFromMedia, argument)).then(onReady));
+  }
 
-  const copyImage = useCallback(
-    (mediaId: string) => {
-      const argument = { id: mediaId, copyPhotoRequest: { id: createUuid() } };
-      const request = dispatch(callApi(api.endpoints.createPhotoFromMedia, argument));
-      void awaitRequest(request.then(photo => onReadyRef.current(photo)));
-    },
-    [awaitRequest, dispatch, onReadyRef]
-  );
+  function generateAvatar(prompt: string) {
+    const id = createUuid();
+    const input = { prompt, aspectRatio: '1:1', style: 'avatar' } as const;
+    copy.clearError();
+    setJobId(id);
+    submission.run(() => dispatch(submitJob({ id, type: 'image', input })));
+  }
 
+  const copyImageRef = useLatest(copyImage);
   useEffect(() => {
-    if (initialMediaId) copyImage(initialMediaId);
-  }, [copyImage, initialMediaId]);
+    if (initialMediaId) copyImageRef.current(initialMediaId);
+  }, [copyImageRef, initialMediaId]);
 
   const job = useAwaitedJob(jobId, copyImage);
-  const error = requestError ?? job?.error;
-
+  const error = submission.error ?? copy.error ?? job?.error;
   return {
-    isGenerating: isRequesting || (job !== undefined && isJobActive(job)),
+    isGenerating: submission.isPending || copy.isPending || (job !== undefined && isJobActive(job)),
     errorMessage: error ? getErrorMessage(error) : null,
-    generateAvatar(prompt) {
-      const id = createUuid();
-      const input = { prompt, aspectRatio: '1:1', style: 'avatar' } as const;
-      setJobId(null);
-      return awaitRequest(
-        dispatch(submitJob({ id, type: 'image', input })).then(() => setJobId(id))
-      );
-    },
+    generateAvatar,
   };
 }

@@ -17,7 +17,8 @@ class DevSettings(Settings):
     database_url: str = DEFAULT_DATABASE_URL
     redis_url: str = DEFAULT_REDIS_URL
     public_url: str = "http://localhost:8000"
-    secret_key: SecretStr = SecretStr("development-only-key-0123456789abcdef")
+    # Too weak for the production settings to accept.
+    secret_key: SecretStr = SecretStr("development")
     # Every test and benchmark client shares one address.
     request_rate_limit: str = "1000000/minute"
     sign_in_client_rate_limit: str = "100000/hour"

@@ -8,7 +8,7 @@ from typing import Any, ClassVar
 from flask import Flask
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Enum, MetaData, Text, make_url
+from sqlalchemy import DateTime, Enum, ExceptionContext, MetaData, Text, event, make_url
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase
 
@@ -50,6 +50,13 @@ class Base(DeclarativeBase):
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
 
 
+def _redact_database_error(context: ExceptionContext) -> None:
+    """Keep only the first line of PostgreSQL's message: the others quote row values."""
+    for error in (context.original_exception, context.sqlalchemy_exception):
+        if error is not None and error.args:
+            error.args = (str(error.args[0]).partition("\n")[0],)
+
+
 def init_database(app: Flask, settings: Settings) -> None:
     # SQLAlchemy selects psycopg 3 for a plain postgresql:// URL.
     url = make_url(settings.database_url).set(drivername="postgresql+psycopg2")
@@ -65,4 +72,6 @@ def init_database(app: Flask, settings: Settings) -> None:
         "connect_args": {"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
     }
     db.init_app(app)
+    with app.app_context():
+        event.listen(db.engine, "handle_error", _redact_database_error)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))

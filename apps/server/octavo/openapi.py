@@ -7,6 +7,7 @@ from typing import Any
 
 from apiflask import APIFlask
 from pydantic.alias_generators import to_camel
+from werkzeug.routing import Rule
 
 from octavo.errors import ErrorResponse
 
@@ -32,6 +33,12 @@ def _merge_schemas(schemas: JsonObject) -> JsonObject:
     return merged_schemas
 
 
+def _describe_path_parameters(rule: Rule, operation: JsonObject) -> None:
+    for parameter in operation["parameters"]:
+        if f"<uuid:{parameter['name']}>" in rule.rule:
+            parameter["schema"]["format"] = "uuid"
+
+
 def _describe_operations(app: APIFlask, paths: JsonObject) -> None:
     """Name each operation after its view, and give it the one error response."""
     error_schema = {"$ref": f"{_REFERENCE_PREFIX}{ErrorResponse.__name__}"}
@@ -41,6 +48,7 @@ def _describe_operations(app: APIFlask, paths: JsonObject) -> None:
             if method.upper() not in (rule.methods or ()):
                 continue
             operation["operationId"] = to_camel(rule.endpoint.rpartition(".")[2])
+            _describe_path_parameters(rule, operation)
             if "requestBody" in operation:
                 operation["requestBody"]["required"] = True
             operation["responses"]["default"] = {

@@ -59,6 +59,7 @@ def init_rate_limits(app: Flask, settings: Settings) -> None:
         _get_client_key,
         app=app,
         application_limits=[settings.request_rate_limit],
+        application_limits_exempt_when=lambda: request.blueprint == "health",
         storage_uri=settings.redis_url,
         storage_options={
             "connection_pool": connection_pool,

@@ -17,7 +17,7 @@ _REQUEST_ID_PATTERN = re.compile(r"[\w-]{8,64}", re.ASCII)
 logger = logging.getLogger("octavo.requests")
 
 
-def _add_request_id(record: logging.LogRecord) -> bool:
+def add_request_id(record: logging.LogRecord) -> bool:
     record.request_id = g.get("request_id", "-") if has_app_context() else "-"
     return True
 
@@ -41,7 +41,7 @@ def _log_response(response: Response) -> Response:
 def configure_logging(settings: Settings) -> None:
     """Configure the process's root logger. Entry points call this, `create_app` does not."""
     handler = logging.StreamHandler()
-    handler.addFilter(_add_request_id)
+    handler.addFilter(add_request_id)
     # Libraries log request bodies and URLs below WARNING, so LOG_LEVEL applies to this package.
     logging.basicConfig(level=logging.WARNING, format=LOG_FORMAT, handlers=[handler])
     logging.getLogger("octavo").setLevel(settings.log_level)

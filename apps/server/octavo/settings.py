@@ -3,6 +3,7 @@
 from typing import Annotated, Literal, Self
 from urllib.parse import urlsplit
 
+from limits import parse_many
 from pydantic import AfterValidator, BaseModel, EmailStr, Field, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
@@ -38,6 +39,12 @@ def validate_secret_key(secret_key: SecretStr) -> SecretStr:
     return secret_key
 
 
+def validate_rate_limit(rate_limit: str) -> str:
+    parse_many(rate_limit)
+    return rate_limit
+
+
+RateLimit = Annotated[str, AfterValidator(validate_rate_limit)]
 TlsUrl = Annotated[str, AfterValidator(validate_tls_url)]
 
 
@@ -65,9 +72,9 @@ class Settings(BaseSettings):
     trusted_proxy_count: int = Field(default=0, ge=0)
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
 
-    request_rate_limit: str = "1200/minute"
-    sign_in_client_rate_limit: str = "60/hour"
-    sign_in_address_rate_limit: str = "5/15 minutes;20/day"
+    request_rate_limit: RateLimit = "1200/minute"
+    sign_in_client_rate_limit: RateLimit = "60/hour"
+    sign_in_address_rate_limit: RateLimit = "5/15 minutes;20/day"
     storage_cap_mb: int = Field(default=20_480, ge=1)
     # Per API process. Keep it below Gunicorn's thread count, so that other requests are answered.
     max_chat_stream_count: int = Field(default=288, ge=1)

@@ -16,6 +16,8 @@ from dev.stand_in.background import serve_in_background
 from octavo.accounts.sessions import create_session_token
 from octavo.database import Base, db
 from tests.support.accounts import Account, create_signed_in_client
+from tests.support.population import populate_account
+from tests.support.seaweedfs import serve_s3
 from tests.support.stand_in import StandInClient
 from tests.support.tasks import TaskRunner
 
@@ -152,3 +154,21 @@ def storage(app):
 def tasks(app):
     """Nothing runs in the background: call `tasks.run_queued()`."""
     return TaskRunner(app.extensions["celery"])
+
+
+@pytest.fixture
+def create_populated_account(app, create_account, tasks):
+    """Creates a Pro user with rows in every table, and returns it with its IDs by resource."""
+
+    def create_and_populate_account(text="Sample text"):
+        account = create_account(is_pro=True)
+        return account, populate_account(app, account, tasks, text)
+
+    return create_and_populate_account
+
+
+@pytest.fixture(scope="session")
+def s3_settings(tmp_path_factory):
+    """A bucket on a real S3 server, for tests marked `integration`."""
+    with serve_s3(tmp_path_factory.mktemp("s3")) as settings:
+        yield settings

@@ -17,10 +17,10 @@ def assert_field_error(response, expected_field):
     assert expected_field in response.json["details"]["fields"], response.text
 
 
-def wait_until(predicate):
+def wait_until(predicate, timeout_seconds=WAIT_TIMEOUT_SECONDS):
     """Return the first truthy result of `predicate`."""
-    deadline = time.monotonic() + WAIT_TIMEOUT_SECONDS
+    deadline = time.monotonic() + timeout_seconds
     while not (result := predicate()):
-        assert time.monotonic() < deadline, f"condition not met in {WAIT_TIMEOUT_SECONDS} seconds"
+        assert time.monotonic() < deadline, f"condition not met in {timeout_seconds} seconds"
         time.sleep(POLL_INTERVAL_SECONDS)
     return result

@@ -18,6 +18,7 @@ from octavo.tokenization import fold_text, is_bigram_run, tokenize
 _MAX_POSITION = 16_383
 _MAX_POSITIONS_PER_TERM = 255
 _MAX_TOKEN_COUNT = 40_000
+_POSITION_LABELS = [str(min(number, _MAX_POSITION)) for number in range(1, _MAX_TOKEN_COUNT + 1)]
 
 
 class SearchableMixin:
@@ -39,8 +40,8 @@ def build_search_terms(scope_id: UUID, *texts: str | None) -> str:
     """Return the tsvector literal for `texts`, with positions. `scope_id` is the owner's ID."""
     tokens = tokenize(fold_text("\n".join(text for text in texts if text)))
     positions: defaultdict[str, list[str]] = defaultdict(list)
-    for position, token in enumerate(tokens[:_MAX_TOKEN_COUNT], start=1):
-        positions[token].append(str(min(position, _MAX_POSITION)))
+    for token, label in zip(tokens, _POSITION_LABELS, strict=False):
+        positions[token].append(label)
     prefix = _build_scope_prefix(scope_id)
     return " ".join(
         f"{_quote_term(prefix + token)}:{','.join(token_positions[:_MAX_POSITIONS_PER_TERM])}"

@@ -1,5 +1,6 @@
 """Text normalization and tokenization, shared by passage retrieval and search."""
 
+import re
 import unicodedata
 from functools import lru_cache
 
@@ -24,6 +25,7 @@ _OPTIONAL_MARK = regex.compile(
     r"[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7\u0610-\u061a\u0640\u064b-\u065f\u0670"
     r"\p{Variation_Selector}\p{Cf}]"
 )
+_NON_ASCII_RUN = re.compile(r"[^\x00-\x7f][^a-zA-Z]*")
 # Variants that have no Unicode decomposition.
 _CHARACTER_VARIANTS = str.maketrans("øłđıħىیکة‘’‚“”„", "oldihييكه'''\"\"\"")
 
@@ -40,9 +42,11 @@ def fold_character(character: str) -> str:
 
 def fold_text(text: str) -> str:
     """Return `text` without case and accents: `fold_character` applied to its NFC form."""
-    if text.isascii():
-        return text.lower()
-    return "".join(map(fold_character, unicodedata.normalize("NFC", text)))
+    return _NON_ASCII_RUN.sub(_fold_run, unicodedata.normalize("NFC", text)).lower()
+
+
+def _fold_run(run: re.Match[str]) -> str:
+    return "".join(map(fold_character, run[0]))
 
 
 def is_word(token: str) -> bool:
@@ -61,11 +65,16 @@ def tokenize(text: str) -> list[str]:
     there, or the character alone at the end of the run.
     """
     tokens: list[str] = []
-    for token in _TOKEN.findall(text):
-        if token.isascii() or not is_bigram_run(token):
-            tokens.append(token[:MAX_TOKEN_LENGTH])
-        else:
-            tokens.extend(token[index : index + 2] for index in range(len(token)))
+    for part in text.split():
+        # Most parts are one plain word, which this test finds several times faster than _TOKEN.
+        if part.isascii() and part.isalnum():
+            tokens.append(part[:MAX_TOKEN_LENGTH])
+            continue
+        for token in _TOKEN.findall(part):
+            if token.isascii() or not is_bigram_run(token):
+                tokens.append(token[:MAX_TOKEN_LENGTH])
+            else:
+                tokens.extend(token[index : index + 2] for index in range(len(token)))
     return tokens
 
 

@@ -2,7 +2,9 @@
 
 import json
 import logging
+import math
 import subprocess
+from concurrent.futures import ThreadPoolExecutor
 from pathlib import Path
 
 from octavo.documents.pdf.limits import MAX_PAGE_COUNT, ExitCode
@@ -11,6 +13,8 @@ from octavo.subprocesses import run_module
 
 EXTRACTION_TIMEOUT_SECONDS = 120
 RENDERING_TIMEOUT_SECONDS = 15
+SHARD_SIZE_BYTES = 1024**2
+MAX_SHARD_COUNT = 4
 
 PARSER_MODULE = "octavo.documents.pdf"
 
@@ -18,9 +22,16 @@ logger = logging.getLogger(__name__)
 
 
 def extract_page_texts(path: Path) -> list[str]:
-    output = _run_parser(["extract", str(path)], EXTRACTION_TIMEOUT_SECONDS)
-    page_texts: list[str] = json.loads(output)
-    return page_texts
+    """Return the text of each page. PDFium has no threads, so a large file gets more processes."""
+    shard_count = min(math.ceil(path.stat().st_size / SHARD_SIZE_BYTES), MAX_SHARD_COUNT)
+
+    def extract_shard(shard_index: int) -> bytes:
+        arguments = ["extract", str(path), str(shard_index), str(shard_count)]
+        return _run_parser(arguments, EXTRACTION_TIMEOUT_SECONDS)
+
+    with ThreadPoolExecutor(shard_count) as executor:
+        outputs = executor.map(extract_shard, range(shard_count))
+        return [text for output in outputs for text in json.loads(output)]
 
 
 def render_page_image(path: Path, page: int) -> bytes:

@@ -4,6 +4,8 @@ import json
 import unicodedata
 from collections import Counter
 from collections.abc import Iterable
+from functools import cache
+from itertools import chain
 from pathlib import Path
 
 import regex
@@ -54,15 +56,10 @@ class TermAnalyzer:
     def __init__(self, language: str) -> None:
         self._stemmer = Stemmer(language)
         self._stop_words = frozenset(map(fold_text, _STOP_WORDS[language]))
-        self._terms_by_word: dict[str, tuple[str, ...]] = {}
+        self._get_word_terms = cache(self._analyze_indexed_word)
 
     def get_index_terms(self, words: Iterable[str]) -> list[str]:
-        terms: list[str] = []
-        for word in words:
-            if word not in self._terms_by_word:
-                self._terms_by_word[word] = self._analyze_indexed_word(word)
-            terms += self._terms_by_word[word]
-        return terms
+        return list(chain.from_iterable(map(self._get_word_terms, words)))
 
     def get_question_terms(self, question: str) -> list[str]:
         words = split_words(_UNSPACED_QUESTION_WORD.sub(" ", question))
@@ -70,7 +67,8 @@ class TermAnalyzer:
 
     def _analyze_indexed_word(self, word: str) -> tuple[str, ...]:
         # A question that is typed without accents can have a different stem.
-        return tuple(dict.fromkeys(self._analyze_word(word) + self._analyze_word(fold_text(word))))
+        spellings = dict.fromkeys((word, fold_text(word)))
+        return tuple(dict.fromkeys(chain.from_iterable(map(self._analyze_word, spellings))))
 
     def _analyze_word(self, word: str) -> tuple[str, ...]:
         if is_bigram_run(word):

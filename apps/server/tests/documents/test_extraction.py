@@ -1,6 +1,6 @@
 import pytest
 
-from octavo.documents.parser import extract_page_texts
+from octavo.documents import parser
 from tests.support.pdfs import build_pdf
 
 
@@ -9,7 +9,7 @@ def extract(tmp_path):
     def extract_pages(pages, **options):
         path = tmp_path / "document.pdf"
         path.write_bytes(build_pdf(pages, **options))
-        return extract_page_texts(path)
+        return parser.extract_page_texts(path)
 
     return extract_pages
 
@@ -20,6 +20,14 @@ def draw_rtl(text):
 
 def test_blank_page_keeps_the_numbers_of_later_pages(extract):
     assert extract(["First", "", "Third"]) == ["First", "", "Third"]
+
+
+@pytest.mark.parametrize("page_count", [1, 7])
+def test_shards_join_in_page_order(extract, monkeypatch, page_count):
+    monkeypatch.setattr(parser, "SHARD_SIZE_BYTES", 1)
+    pages = [f"Page {number}" for number in range(page_count)]
+
+    assert extract(pages) == pages
 
 
 @pytest.mark.parametrize("rotation", [90, 180, 270])

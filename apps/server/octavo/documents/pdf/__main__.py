@@ -1,4 +1,8 @@
-"""The PDF process: `extract PATH` prints a JSON array of page texts, `render PATH PAGE` a JPEG."""
+"""The PDF process.
+
+`extract PATH SHARD_INDEX SHARD_COUNT` prints a JSON array of page texts.
+`render PATH PAGE` prints a JPEG.
+"""
 
 import json
 import sys
@@ -22,16 +26,17 @@ def open_document(path: Path) -> pypdfium2.PdfDocument:
         raise
 
 
-def run_command(command: str, path: Path, arguments: list[str]) -> bytes:
+def run_command(command: str, path: Path, numbers: list[int]) -> bytes:
     document = open_document(path)
     if command == "render":
-        return render_page(document, int(arguments[0]))
-    return json.dumps(extract_pages(document, path), ensure_ascii=False).encode()
+        return render_page(document, *numbers)
+    return json.dumps(extract_pages(document, path, *numbers), ensure_ascii=False).encode()
 
 
 if __name__ == "__main__":
     limit_memory(MAX_MEMORY_BYTES)
     try:
-        sys.stdout.buffer.write(run_command(sys.argv[1], Path(sys.argv[2]), sys.argv[3:]))
+        command, path, *numbers = sys.argv[1:]
+        sys.stdout.buffer.write(run_command(command, Path(path), list(map(int, numbers))))
     except PdfRejectedError as error:
         sys.exit(error.exit_code)

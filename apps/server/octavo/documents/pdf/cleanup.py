@@ -7,8 +7,9 @@ from itertools import pairwise
 from octavo.tokenization import is_bigram_run
 
 # PDFium replaces a hyphen at the end of a line, and the line break, with this noncharacter.
-_HYPHENATED_BREAK = re.compile(r"\b(\w*)\ufffe(\w*)")
-_HYPHENATED_WORD = re.compile(r"\b\w+-\w+")
+_BREAK_MARK = "\ufffe"
+_HYPHENATED_BREAK = re.compile(rf"\b(\w++){_BREAK_MARK}(\w*)")
+_HYPHENATED_WORD = re.compile(r"\b\w++-\w+")
 # Controls (PostgreSQL rejects NUL), direction marks, surrogates and private-use glyphs.
 _UNREADABLE_CHARACTER = re.compile(
     "[\x00-\x08\x0b-\x1f\x7f-\x9f\xad\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069"
@@ -34,7 +35,9 @@ def clean_pages(raw_pages: list[str]) -> list[str]:
         is_compound = hyphenated_word.lower() in hyphenated_words
         return hyphenated_word if is_compound else parts[1] + parts[2]
 
-    joined_pages = (_HYPHENATED_BREAK.sub(join_word, page).replace("\ufffe", "") for page in pages)
+    joined_pages = (
+        _HYPHENATED_BREAK.sub(join_word, page).replace(_BREAK_MARK, "") for page in pages
+    )
     return [_unwrap_lines(page) for page in joined_pages]
 
 

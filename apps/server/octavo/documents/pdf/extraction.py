@@ -12,18 +12,21 @@ from octavo.documents.pdf.text_page import TextPage
 from octavo.documents.pdf.unmapped_glyphs import UnmappedGlyphResolver
 
 
-def extract_pages(document: pypdfium2.PdfDocument, path: Path) -> list[str]:
-    """Return one string for each page. It is empty for a page without text."""
+def extract_pages(
+    document: pypdfium2.PdfDocument, path: Path, shard_index: int, shard_count: int
+) -> list[str]:
+    """Return the text of each page in one of `shard_count` consecutive page ranges."""
     if len(document) > MAX_PAGE_COUNT:
         raise PdfRejectedError(ExitCode.TOO_LONG)
     glyph_resolver = UnmappedGlyphResolver(path)
     raw_pages = []
     text_length = 0
-    for page_index in range(len(document)):
+    start, end = (len(document) * index // shard_count for index in (shard_index, shard_index + 1))
+    for page_index in range(start, end):
         with closing(document[page_index]) as page:
             text_page = TextPage(page)
             text_length += len(text_page.text)
-            if text_length > MAX_TEXT_LENGTH:
+            if text_length > MAX_TEXT_LENGTH // shard_count:
                 raise PdfRejectedError(ExitCode.TOO_LONG)
             text = glyph_resolver.resolve_text(text_page, page_index)
             raw_pages.append(restore_reading_order(text_page, text))

@@ -3,8 +3,8 @@
 from enum import IntEnum
 
 MAX_PAGE_COUNT = 3_000
-MAX_TEXT_LENGTH = 15_000_000
-MAX_MEMORY_BYTES = 1024**3
+MAX_TEXT_LENGTH = 20_000_000
+MAX_MEMORY_BYTES = 768 * 1024**2
 
 
 class ExitCode(IntEnum):

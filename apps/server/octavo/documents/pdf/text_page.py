@@ -1,13 +1,15 @@
 """The text of one PDFium page, with access to the glyph behind each character."""
 
 import ctypes
+import re
+from bisect import bisect_left
 from functools import cached_property
-from itertools import accumulate
 
 import pypdfium2
 import pypdfium2.raw as pdfium_api
 
 _FONT_NAME_BUFFER_BYTES = 256
+_ASTRAL_CHARACTER = re.compile("[\U00010000-\U0010ffff]")
 
 
 class TextPage:
@@ -38,9 +40,10 @@ class TextPage:
         return self._text_page.get_charbox(self._get_glyph_index(offset), loose=True)
 
     @cached_property
-    def _utf16_offsets(self) -> list[int]:
-        return [0, *accumulate(1 + (character > "\uffff") for character in self.text)]
+    def _astral_offsets(self) -> list[int]:
+        return [match.start() for match in _ASTRAL_CHARACTER.finditer(self.text)]
 
     def _get_glyph_index(self, offset: int) -> int:
-        utf16_offset = self._utf16_offsets[offset]
+        # PDFium counts UTF-16 code units.
+        utf16_offset = offset + bisect_left(self._astral_offsets, offset)
         return int(pdfium_api.FPDFText_GetCharIndexFromTextIndex(self._text_page, utf16_offset))

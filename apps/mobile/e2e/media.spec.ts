@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support';
+import { listDeviceLog } from './support/device';
 import { listJobs, submitPrompt } from './support/generation';
 
 const getVideoTime = (page: Page) =>
@@ -58,8 +59,8 @@ test.describe('with an image in the viewer', () => {
     await page.getByTestId('media-share').click();
 
     await expect
-      .poll(() => page.evaluate(() => window.octavoDev.getDeviceLog()))
-      .toMatchObject([{ type: 'share', name: 'red kite.jpg', mimeType: 'image/jpeg' }]);
+      .poll(() => listDeviceLog(page, 'share'))
+      .toMatchObject([{ name: 'red kite.jpg', mimeType: 'image/jpeg' }]);
   });
 
   test('a double tap zooms in', async ({ page }) => {

@@ -1,4 +1,5 @@
 import { expect, test } from '../support';
+import { updateDevice } from '../support/device';
 import { fillPrompt, pickSourcePhoto, runJob, submitPrompt } from '../support/generation';
 
 const PROMPT = 'A red kite over rolling hills at sunset';
@@ -27,7 +28,7 @@ test('forms', async ({ app, backend, page, capture }) => {
   await page.getByTestId('genre-pop').click();
   await capture('music');
   await page.getByTestId('add-lyrics').click();
-  await page.evaluate(() => window.octavoDev.updateControls({ isOffline: true }));
+  await updateDevice(page, { isOffline: true });
   await capture('lyrics-offline');
 });
 

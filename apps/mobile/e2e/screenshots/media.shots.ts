@@ -1,4 +1,5 @@
 import { test } from '../support';
+import { updateDevice } from '../support/device';
 
 test('empty Library', async ({ app, page, capture }) => {
   await app.signIn();
@@ -45,10 +46,10 @@ test('Library and viewer', async ({ app, page, capture }) => {
   await page.getByTestId('media-delete').click();
   await capture('delete');
   await page.getByTestId('dialog-cancel').click();
-  await page.evaluate(() => window.octavoDev.updateControls({ gallery: 'blocked' }));
+  await updateDevice(page, { gallery: 'blocked' });
   await page.getByTestId('media-save').click();
   await capture('gallery-denied');
-  await page.evaluate(() => window.octavoDev.updateControls({ isOffline: true }));
+  await updateDevice(page, { isOffline: true });
   await capture('offline');
   await page.getByTestId('next-animate').click();
   await capture('animate');

@@ -50,3 +50,4 @@ export { ToolTile } from './ToolTile';
 export { Touchable, type TouchableProps } from './Touchable';
 export { useFontsLoaded } from './useFontsLoaded';
 export { Waveform } from './Waveform';
+export { ZoomableView } from './ZoomableView';

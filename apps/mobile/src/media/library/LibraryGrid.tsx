@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.screen - CELL_PADDING, paddingVertical: spacing.sm },
   cell: { padding: CELL_PADDING },
   skeleton: { flexDirection: 'row', flexWrap: 'wrap' },
-  skeletonCell: { width: `${Math.floor(100 / COLUMN_COUNT)}%`, aspectRatio: 1 },
+  skeletonCell: { width: '33.3%', aspectRatio: 1 },
 });

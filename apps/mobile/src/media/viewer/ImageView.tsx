@@ -1,9 +1,8 @@
 import type { MediaItem } from '../../api';
-import { CachedImage, MediaThumbnail, useMediaUrlRefresh } from '../../device';
-import { LoadFailureNotice } from './LoadFailureNotice';
+import { ZoomableView } from '../../design';
+import { CachedImage, LoadFailureNotice, MediaThumbnail, useMediaUrlRefresh } from '../../device';
 import { MediaDetails } from './MediaDetails';
 import { NextSteps } from './NextSteps';
-import { ZoomableView } from './ZoomableView';
 
 export function ImageView({ item }: { item: MediaItem }) {
   const urlRefresh = useMediaUrlRefresh(item.id);

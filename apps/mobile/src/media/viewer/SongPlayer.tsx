@@ -8,9 +8,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { MediaItem } from '../../api';
 import { IconButton, LeftToRightRow, spacing, Text, Waveform } from '../../design';
+import { LoadFailureNotice, useMediaUrlRefresh, useRemotePlayback } from '../../device';
 import { useFormatters } from '../../i18n';
-import { LoadFailureNotice } from './LoadFailureNotice';
-import { useSongPlayback } from './useSongPlayback';
 
 const SKIP_SEC = 10;
 const MAX_WAVEFORM_LEVEL = 100;
@@ -18,8 +17,13 @@ const MAX_WAVEFORM_LEVEL = 100;
 export function SongPlayer({ song }: { song: MediaItem }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
-  const { isPlaying, positionSec, durationSec, urlRefresh, togglePlayback, seekTo } =
-    useSongPlayback(song);
+  const urlRefresh = useMediaUrlRefresh(song.id);
+  const durationSec = song.durationSec ?? 0;
+  const { isPlaying, positionSec, togglePlayback, seekTo } = useRemotePlayback(
+    song.remoteUrl,
+    durationSec,
+    urlRefresh
+  );
   const peaks = useMemo(
     () => (song.waveform ?? []).map(level => level / MAX_WAVEFORM_LEVEL),
     [song.waveform]

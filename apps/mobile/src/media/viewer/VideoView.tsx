@@ -1,7 +1,6 @@
 import type { MediaItem } from '../../api';
-import { MediaThumbnail, useMediaUrlRefresh } from '../../device';
+import { LoadFailureNotice, MediaThumbnail, useMediaUrlRefresh } from '../../device';
 import { useFormatters } from '../../i18n';
-import { LoadFailureNotice } from './LoadFailureNotice';
 import { MediaDetails } from './MediaDetails';
 import { NextSteps } from './NextSteps';
 import { VideoFrame } from './VideoFrame';

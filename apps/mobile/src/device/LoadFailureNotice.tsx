@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../../design';
-import type { UrlRefresh } from '../../device';
-import { selectIsOffline, useAppSelector } from '../../state';
+import { Notice } from '../design';
+import { selectIsOffline, useAppSelector } from '../state';
+import type { UrlRefresh } from './useUrlRefresh';
 
 /** Offers Retry for a file that failed to load. Offline, the banner already gives the reason. */
 export function LoadFailureNotice({ urlRefresh }: { urlRefresh: UrlRefresh }) {

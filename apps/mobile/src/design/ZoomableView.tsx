@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { durationsMs } from '../../design';
+import { durationsMs } from './tokens';
 import { clampOffset, scaleOffset } from './zoomGeometry';
 
 const MAX_SCALE = 5;

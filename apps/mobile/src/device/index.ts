@@ -1,5 +1,6 @@
 export * from './CachedImage';
 export * from './CharacterAvatar';
+export * from './LoadFailureNotice';
 export * from './MediaThumbnail';
 export * from './PermissionNotice';
 export * from './PhotoImage';

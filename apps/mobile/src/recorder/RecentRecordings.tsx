@@ -36,7 +36,7 @@ export function RecentRecordings({ onOpen }: RecentRecordingsProps) {
           key={recording.id}
           testID="recent-recording"
           title={t('recorder.name', { date: formatDate(recording.createdAt) })}
-          subtitle={`${formatDuration(recording.durationSec)} · ${formatFileSize(recording.file.sizeBytes)}`}
+          subtitle={`${formatDuration(Math.round(recording.durationSec))} · ${formatFileSize(recording.file.sizeBytes)}`}
           leading={
             recording.thumbnail ? (
               <Image

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../design';
@@ -48,7 +48,11 @@ export function RecorderMonitor() {
       showToast({ message: t('recorder.saveFailedTitle'), action });
     }
   });
-  useEffect(() => reportOutcomeRef.current(recorder), [recorder, reportOutcomeRef]);
+  // An outcome that was restored at launch has already been reported.
+  const [restoredState] = useState(recorder);
+  useEffect(() => {
+    if (recorder !== restoredState) reportOutcomeRef.current(recorder);
+  }, [recorder, reportOutcomeRef, restoredState]);
 
   return null;
 }

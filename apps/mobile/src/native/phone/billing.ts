@@ -51,6 +51,7 @@ export function createBilling(): BillingService {
   }
 
   async function connect() {
+    if (subscriptions) return;
     if (!(await store.initConnection())) throw new Error('initConnection returned false');
     subscriptions ??= [
       store.purchaseUpdatedListener(handlePurchaseUpdate),

@@ -47,7 +47,7 @@ export const files: FileService = {
       return { status: 'written', file: { ...metadata, path } };
     } catch {
       // Between volumes a move is a copy, which leaves a partial file when it fails.
-      await deletePath(destination);
+      if (await fileSystem.exists(toFilePath(uri))) await deletePath(destination);
       return classifyWriteFailure(metadata.sizeBytes);
     }
   },
@@ -103,7 +103,7 @@ export const files: FileService = {
       fileSystem.TemporaryDirectoryPath,
       fileSystem.ExternalCachesDirectoryPath,
     ];
-    // ExternalCachesDirectoryPath is unset on iOS, and on Android without external storage.
-    await Promise.all(cacheDirectories.filter(Boolean).map(emptyDirectory));
+    // The first two are one directory on Android, and the last is unset on iOS.
+    await Promise.all([...new Set(cacheDirectories)].filter(Boolean).map(emptyDirectory));
   },
 };

@@ -38,5 +38,5 @@ export function CharacterLibrary({ onOpen }: { onOpen: (characterId: string) => 
 }
 
 const styles = StyleSheet.create({
-  filters: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+  filters: { paddingBottom: spacing.sm },
 });

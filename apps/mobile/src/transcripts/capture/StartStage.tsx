@@ -28,7 +28,7 @@ export function StartStage({ recording, onImport }: StartStageProps) {
   return (
     <>
       <View style={styles.stage}>
-        <View style={ringStyle}>
+        <View style={[ringStyle, styles.dial]}>
           <View style={ringStyle}>
             <IconButton
               testID="transcribe-record"
@@ -67,7 +67,8 @@ export function StartStage({ recording, onImport }: StartStageProps) {
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
+  stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   ring: { padding: spacing.screen, borderRadius: radii.full },
+  dial: { marginBottom: spacing.lg },
   hint: { maxWidth: 280 },
 });

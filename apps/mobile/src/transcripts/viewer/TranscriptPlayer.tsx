@@ -54,6 +54,7 @@ export function TranscriptPlayer({
         </Text>
         <Touchable
           testID="transcript-rate"
+          style={styles.rate}
           aria-label={t('transcript.speed', { rate: rateText })}
           onPress={() => playback.setRate(rate < MAX_RATE ? rate + RATE_STEP : MIN_RATE)}
         >
@@ -70,4 +71,5 @@ const styles = StyleSheet.create({
   card: { paddingEnd: spacing.sm, paddingVertical: spacing.md },
   row: { gap: spacing.sm },
   waveform: { flex: 1 },
+  rate: { justifyContent: 'center' },
 });

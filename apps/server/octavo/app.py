@@ -50,7 +50,6 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
         version="1.0.0",
         spec_path=None,
         docs_path=None,
-        static_folder=None,
     )
     app.json = JsonProvider(app)
     # Upload views raise this limit with `accept_upload`.

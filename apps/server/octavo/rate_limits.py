@@ -12,7 +12,7 @@ from werkzeug import Response
 
 from octavo.error_handlers import handle_api_error
 from octavo.errors import ApiError, ErrorCode
-from octavo.services import get_redis
+from octavo.services import REDIS_CLIENT_OPTIONS
 from octavo.settings import Settings
 
 
@@ -53,8 +53,6 @@ def enforce_rate_limit(limits: str, scope: str, identifier: str) -> None:
 
 
 def init_rate_limits(app: Flask, settings: Settings) -> None:
-    with app.app_context():
-        connection_pool = get_redis().connection_pool
     app.extensions["rate_limiter"] = Limiter(
         _get_client_key,
         app=app,
@@ -62,7 +60,7 @@ def init_rate_limits(app: Flask, settings: Settings) -> None:
         application_limits_exempt_when=lambda: request.blueprint == "health",
         storage_uri=settings.redis_url,
         storage_options={
-            "connection_pool": connection_pool,
+            **REDIS_CLIENT_OPTIONS,
             "key_prefix": f"{settings.redis_key_prefix}limits",
         },
         # Reading and chatting do not otherwise depend on Redis, so they continue without it.

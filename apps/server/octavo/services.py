@@ -13,9 +13,12 @@ from octavo.mail import Mailer
 from octavo.settings import Settings
 from octavo.storage import Storage
 
-REDIS_TIMEOUT_SECONDS = 2
-# Above the thread count of an API process, because the pool raises an error when it is exhausted.
-REDIS_MAX_CONNECTIONS = 1024
+REDIS_CLIENT_OPTIONS = {
+    "socket_timeout": 2,
+    "socket_connect_timeout": 2,
+    # Above the thread count of an API process, because an exhausted pool raises an error.
+    "max_connections": 1024,
+}
 
 
 @dataclass(frozen=True)
@@ -33,12 +36,7 @@ class Services:
 def init_services(app: Flask, settings: Settings, services: Services) -> None:
     app.extensions["settings"] = settings
     app.extensions["services"] = services
-    app.extensions["redis"] = Redis.from_url(
-        settings.redis_url,
-        socket_timeout=REDIS_TIMEOUT_SECONDS,
-        socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
-        max_connections=REDIS_MAX_CONNECTIONS,
-    )
+    app.extensions["redis"] = Redis.from_url(settings.redis_url, **REDIS_CLIENT_OPTIONS)
 
 
 def get_settings() -> Settings:

@@ -1,5 +1,6 @@
 """Size limits for multipart uploads: one per file, and one per account."""
 
+import os
 from collections.abc import Callable
 from datetime import timedelta
 from functools import wraps
@@ -32,9 +33,11 @@ def reserve_storage(user_id: UUID, size_bytes: int) -> None:
         stored_objects = get_services().storage.list_prefix(build_user_prefix(user_id))
         stored_bytes = sum(stored_object.size_bytes for stored_object in stored_objects)
         redis.set(cache_key, stored_bytes, ex=STORAGE_USAGE_CACHE_LIFETIME, nx=True)
-    pipeline = redis.pipeline().incrby(cache_key, size_bytes)
+    pipeline = redis.pipeline()
+    pipeline.incrby(cache_key, size_bytes)
     # The key can expire between the commands above, and INCRBY recreates it without a lifetime.
-    reserved_bytes, _ = pipeline.expire(cache_key, STORAGE_USAGE_CACHE_LIFETIME, nx=True).execute()
+    pipeline.expire(cache_key, STORAGE_USAGE_CACHE_LIFETIME, nx=True)
+    reserved_bytes, _ = pipeline.execute()
     if reserved_bytes > cap_mb * BYTES_PER_MB:
         # The next attempt measures again, so that it sees the files deleted in between.
         redis.delete(cache_key)
@@ -50,7 +53,7 @@ def _measure_uploaded_files(max_bytes: int) -> int | None:
         return None
     size_bytes = 0
     for file in files:
-        size_bytes += file.stream.seek(0, 2)
+        size_bytes += file.stream.seek(0, os.SEEK_END)
         file.stream.seek(0)
     return size_bytes if size_bytes <= max_bytes else None
 

@@ -6,7 +6,6 @@ from flask_limiter.util import get_remote_address
 from octavo.accounts.auth import auth, get_current_session, get_current_user
 from octavo.accounts.email_sign_in import redeem_code, send_code
 from octavo.accounts.federated_sign_in import authenticate_with_apple, authenticate_with_google
-from octavo.accounts.models import User
 from octavo.accounts.schemas import (
     AppleSignInRequest,
     GoogleSignInRequest,
@@ -32,10 +31,11 @@ def _limit_client(scope: str) -> None:
 @blueprint.post("/auth/code")
 @blueprint.input(SignInCodeRequest, arg_name="body")
 @blueprint.output(EmptySchema, status_code=HTTPStatus.ACCEPTED)
-def request_sign_in_code(body: SignInCodeRequest) -> None:
+def request_sign_in_code(body: SignInCodeRequest) -> str:
     """Mail a sign-in code. The response does not reveal whether the account exists."""
     _limit_client("request-code")
     send_code(body.email, body.locale)
+    return ""
 
 
 @blueprint.post("/auth/verify")
@@ -68,18 +68,19 @@ def sign_in_with_google(body: GoogleSignInRequest) -> SignInResponse:
 @blueprint.post("/auth/sign-out")
 @blueprint.auth_required(auth)
 @blueprint.output(EmptySchema, status_code=HTTPStatus.NO_CONTENT)
-def sign_out() -> None:
+def sign_out() -> str:
     """Revoke the request's token."""
     revoke_session(get_current_session().id)
     db.session.commit()
+    return ""
 
 
 @blueprint.patch("/me")
 @blueprint.auth_required(auth)
 @blueprint.input(UpdateUserRequest, arg_name="body")
 @blueprint.output(UserSchema)
-def update_user(body: UpdateUserRequest) -> User:
+def update_user(body: UpdateUserRequest) -> UserSchema:
     """Change the fields that the request names."""
     user = get_current_user()
     update_preferences(user, body)
-    return user
+    return UserSchema.model_validate(user)

@@ -54,6 +54,7 @@ def purge_user(user_id: uuid.UUID) -> None:
     # Every table with user data cascades from this row.
     db.session.execute(delete(User).where(User.id == user_id))
     db.session.commit()
+    logger.info("Purged user %s", user_id)
     _delete_files_and_redis_keys(user_id)
 
 
@@ -67,4 +68,3 @@ def complete_due_purges() -> None:
         _delete_files_and_redis_keys(user_id)
         db.session.execute(delete(PendingPurge).where(PendingPurge.deleted_user_id == user_id))
         db.session.commit()
-        logger.info("Completed the deletion of user %s", user_id)

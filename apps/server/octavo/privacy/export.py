@@ -10,7 +10,7 @@ from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile, ZipInfo
 
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_json
-from sqlalchemy import Column, Table, select
+from sqlalchemy import ColumnElement, Table, select
 from sqlalchemy.dialects.postgresql import TSVECTOR
 
 from octavo.database import Base, db, get_utc_now
@@ -48,17 +48,13 @@ class _OutputBuffer(io.RawIOBase):
         return b"".join(chunks)
 
 
-def _get_owner_column(table: Table) -> Column[uuid.UUID] | None:
-    return table.c.id if table.name == "users" else table.c.get("user_id")
-
-
-def _write_rows(table: Table, user_id: uuid.UUID, file: IO[bytes]) -> None:
+def _write_rows(table: Table, condition: ColumnElement[bool], file: IO[bytes]) -> None:
     columns = [
         column.label(to_camel(column.name))
         for column in table.columns
         if column.name not in EXCLUDED_COLUMNS and not isinstance(column.type, TSVECTOR)
     ]
-    query = select(*columns).where(_get_owner_column(table) == user_id)
+    query = select(*columns).where(condition)
     if "created_at" in table.c:
         query = query.order_by(table.c.created_at)
     rows = db.session.execute(query.execution_options(yield_per=ROW_BATCH_SIZE)).mappings()
@@ -72,11 +68,12 @@ def _write_rows(table: Table, user_id: uuid.UUID, file: IO[bytes]) -> None:
 def _open_entries(user_id: uuid.UUID) -> Iterator[tuple[str, IO[bytes], int]]:
     """Yield the name, content and compression method of each entry."""
     for table in Base.metadata.sorted_tables:
-        if table.name in EXCLUDED_TABLES or _get_owner_column(table) is None:
+        owner_column = table.c.id if table.name == "users" else table.c.get("user_id")
+        if table.name in EXCLUDED_TABLES or owner_column is None:
             continue
         # Through a file, so that a slow download holds no database connection.
         with TemporaryFile() as file:
-            _write_rows(table, user_id, file)
+            _write_rows(table, owner_column == user_id, file)
             file.seek(0)
             yield f"data/{table.name}.json", file, ZIP_DEFLATED
 

@@ -1,51 +1,59 @@
 """Deletes stored files that no row owns: the remains of a crash between a file and its row."""
 
-import logging
+import re
 import uuid
-from collections.abc import Iterable
+from collections.abc import Iterator
 from datetime import timedelta
 from itertools import groupby
+from typing import NamedTuple
 
 from sqlalchemy import select
 
 from octavo.database import Base, db, get_utc_now
 from octavo.services import get_services
-from octavo.storage import USERS_PREFIX, StoredObject
+from octavo.storage import USERS_PREFIX
 
 # A file is stored before its row commits, so a younger one can belong to work in progress.
 MIN_ORPHAN_AGE = timedelta(hours=1)
 
-logger = logging.getLogger(__name__)
+_UUID_PATTERN = r"[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}"
+_KEY_PATTERN = re.compile(
+    rf"{USERS_PREFIX}(?P<user_id>{_UUID_PATTERN})/(?P<kind>\w+)/(?P<row_id>{_UUID_PATTERN})/"
+)
 
 
-def _get_user_and_kind(stored_object: StoredObject) -> list[str]:
-    return stored_object.key.split("/")[1:3]
+class _RowFile(NamedTuple):
+    key: str
+    user_id: str
+    kind: str
+    row_id: str
 
 
-def _get_row_id(stored_object: StoredObject) -> str:
-    return stored_object.key.split("/")[3]
-
-
-def _find_orphans(user_id: str, kind: str, objects: Iterable[StoredObject]) -> list[StoredObject]:
-    table = Base.metadata.tables.get(kind)
-    if table is None:
-        logger.warning("Skipped the files of unknown kind %s", kind)
-        return []
+def _list_old_row_files(prefix: str) -> Iterator[_RowFile]:
+    """Skip every key that `build_row_prefix` cannot have produced."""
     cutoff = get_utc_now() - MIN_ORPHAN_AGE
-    candidates = [stored_object for stored_object in objects if stored_object.modified_at < cutoff]
-    row_ids = db.session.scalars(select(table.c.id).where(table.c.user_id == uuid.UUID(user_id)))
-    existing_ids = {str(row_id) for row_id in row_ids}
+    for stored_object in get_services().storage.list_prefix(prefix):
+        match = _KEY_PATTERN.match(stored_object.key)
+        if match and match["kind"] in Base.metadata.tables and stored_object.modified_at < cutoff:
+            yield _RowFile(stored_object.key, **match.groupdict())
+
+
+def _load_row_ids(user_id: str, kind: str) -> set[str]:
+    table = Base.metadata.tables[kind]
+    query = select(table.c.id).where(table.c.user_id == uuid.UUID(user_id))
+    row_ids = {str(row_id) for row_id in db.session.scalars(query)}
     db.session.commit()
-    return [candidate for candidate in candidates if _get_row_id(candidate) not in existing_ids]
+    return row_ids
 
 
 def delete_orphaned_files(user_id_prefix: str = "") -> int:
     """Sweep the users whose ID starts with `user_id_prefix`, and return the deleted file count."""
-    storage = get_services().storage
     deleted_count = 0
-    stored_objects = storage.list_prefix(f"{USERS_PREFIX}{user_id_prefix}")
-    for (user_id, kind), objects in groupby(stored_objects, key=_get_user_and_kind):
-        for orphan in _find_orphans(user_id, kind, objects):
-            storage.delete_object(orphan.key)
-            deleted_count += 1
+    old_files = _list_old_row_files(f"{USERS_PREFIX}{user_id_prefix}")
+    for (user_id, kind), files in groupby(old_files, key=lambda file: (file.user_id, file.kind)):
+        row_ids = _load_row_ids(user_id, kind)
+        for file in files:
+            if file.row_id not in row_ids:
+                get_services().storage.delete_object(file.key)
+                deleted_count += 1
     return deleted_count

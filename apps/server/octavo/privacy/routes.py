@@ -32,7 +32,7 @@ blueprint = APIBlueprint("privacy", __name__)
 @blueprint.delete("/me")
 @blueprint.auth_required(auth)
 @blueprint.output(EmptySchema, status_code=HTTPStatus.ACCEPTED)
-def delete_account() -> None:
+def delete_account() -> str:
     """Revoke every token and schedule the deletion of all the account's data."""
     user_id = get_current_user().id
     request_deletion(user_id)
@@ -40,6 +40,7 @@ def delete_account() -> None:
         purge_account.delay(str(user_id))
     except OperationalError:
         logger.warning("The queue is unavailable; the sweep will purge user %s", user_id)
+    return ""
 
 
 @blueprint.post("/me/export")
@@ -72,8 +73,9 @@ def download_export(token: str) -> Response:
 @blueprint.auth_required(auth)
 @blueprint.input(CreateReportRequest, arg_name="body")
 @blueprint.output(EmptySchema, status_code=HTTPStatus.NO_CONTENT)
-def create_report(body: CreateReportRequest) -> None:
+def create_report(body: CreateReportRequest) -> str:
     """Report an answer or a generated item to the operator."""
     user_id = get_current_user().id
     enforce_rate_limit(REPORT_RATE_LIMIT, "report", str(user_id))
     store_report(user_id, body)
+    return ""

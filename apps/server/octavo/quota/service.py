@@ -19,7 +19,7 @@ _CHARGE_QUOTA = (
     insert(QuotaUsage)
     .values(used=_amount, attempted=_amount)
     .on_conflict_do_update(
-        constraint=QuotaUsage.__table__.primary_key.name,
+        index_elements=[QuotaUsage.user_id, QuotaUsage.date, QuotaUsage.type],
         set_={"used": QuotaUsage.used + _amount, "attempted": QuotaUsage.attempted + _amount},
         where=(QuotaUsage.used + _amount <= bindparam("limit"))
         & (QuotaUsage.attempted + _amount <= bindparam("attempt_limit")),

@@ -119,7 +119,7 @@ def build_example(schema, resource):
 
 
 def build_requests_with_id(schema, resource, row_id, field_path=()):
-    """Yield `(field_path, example)` for each UUID field of `schema`, with `row_id` in that field."""
+    """Yield `(field_path, example)` for each UUID field of `schema`, with `row_id` in it."""
     for variant in list_variants(schema):
         if variant.get("format") == "uuid":
             yield field_path, row_id

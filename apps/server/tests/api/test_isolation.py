@@ -29,7 +29,11 @@ def list_accepting_operations(client):
     return [op.name for op, request in requests if op.send(client, request).status_code != 401]
 
 
-def generate_requests(foreign_ids, own_ids):
+def get_revision(account, resource, row_id):
+    return account.client.get(f"/{resource}/{row_id}").json["revision"]
+
+
+def generate_requests(caller, foreign_ids, own_ids):
     """Yield each request that has one foreign ID, in any field, and is valid otherwise."""
     for operation in PRIVATE_OPERATIONS:
         for foreign_id in sorted(set(foreign_ids.values())):
@@ -37,6 +41,8 @@ def generate_requests(foreign_ids, own_ids):
             for field, request in build_requests_with_id(schema, resource, foreign_id):
                 if field != ("path", "id") and "id" in request["path"]:
                     request["path"]["id"] = own_ids[resource]
+                if "revision" in request.get("body", {}):
+                    request["body"]["revision"] = get_revision(caller, resource, own_ids[resource])
                 yield operation, field, request
 
 
@@ -54,7 +60,7 @@ def send_foreign_ids(create_populated_account, session, storage, stand_in, tasks
 
     def send_requests(is_field_selected):
         statuses, received_texts = set(), []
-        for operation, field, request in generate_requests(foreign_ids, own_ids):
+        for operation, field, request in generate_requests(caller, foreign_ids, own_ids):
             if is_field_selected(field):
                 response = operation.send(caller.client, request)
                 statuses.add((operation.name, field, response.status_code))

@@ -85,6 +85,16 @@ def test_orphan_sweep_keeps_a_file_whose_row_may_still_commit(account, storage, 
     assert list_stored_keys(storage) == [key]
 
 
+def test_orphan_sweep_continues_past_a_key_of_another_layout(account, storage, run_command):
+    storage.upload_stream("users/0/readme.txt", BytesIO(b"a"), "text/plain")
+    store_orphan(storage, account)
+
+    with advance_clock(hours=2):
+        run_command("delete-orphaned-files")
+
+    assert list_stored_keys(storage) == ["users/0/readme.txt"]
+
+
 def test_scheduled_orphan_sweeps_reach_every_account(account, storage):
     store_orphan(storage, account)
 

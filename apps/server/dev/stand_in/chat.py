@@ -28,7 +28,7 @@ routes = web.RouteTableDef()
 
 def write_answer(prompt: ChatPrompt) -> str:
     answers = (write(prompt) for write in ANSWER_WRITERS)
-    return next(filter(None, answers), None) or write_general_answer(prompt)
+    return next(filter(None, answers), None) or write_general_answer(prompt.last_text)
 
 
 def _validate_body(body: dict[str, Any]) -> None:

@@ -3,7 +3,7 @@
 import re
 from pathlib import Path
 
-from dev.stand_in.prompt import ChatPrompt, hash_text
+from dev.stand_in.prompt import hash_text
 
 ANSWER_DIRECTORY = Path(__file__).parent / "answers"
 MAX_TOPIC_LENGTH = 80
@@ -35,7 +35,6 @@ def _select_answer_name(question: str) -> str:
     return FALLBACK_NAMES[hash_text(question) % len(FALLBACK_NAMES)]
 
 
-def write_general_answer(prompt: ChatPrompt) -> str:
-    question = prompt.last_text
+def write_general_answer(question: str) -> str:
     template = (ANSWER_DIRECTORY / f"{_select_answer_name(question)}.md").read_text("utf-8")
     return template.strip().replace("$topic", _format_topic(question))

@@ -59,29 +59,29 @@ class AnswerStreams:
                 "This process is at max_chat_stream_count",
                 retry_after_seconds=OVERLOAD_RETRY_AFTER_SECONDS,
             )
+        body = self._generate_body(create_events, must_complete)
+        # Errors are raised here, before the headers. Once started, the generator releases its slot
+        # however the response ends.
+        next(body)
+        # The header turns off response buffering in nginx.
+        return Response(body, mimetype="text/event-stream", headers={"X-Accel-Buffering": "no"})
+
+    def _generate_body(
+        self, create_events: Callable[[], Iterator[bytes]], must_complete: bool
+    ) -> Iterator[bytes]:
         try:
             events = create_events()
-        except BaseException:
-            self._slots.release()
-            raise
-
-        def release_slot() -> None:
             try:
+                yield b""
+                # `yield from` would close `events` when the client disconnects.
+                while event := next(events, None):
+                    yield event
+            except GeneratorExit:
                 if must_complete:
-                    # After a disconnect the answer still runs to its end, to be resumed later.
+                    # The answer runs to its end, so that the app can resume it.
                     deque(events, maxlen=0)
-            finally:
-                self._slots.release()
-
-        response = Response(
-            # A disconnect closes this outer generator and leaves `events` open.
-            (event for event in events),
-            mimetype="text/event-stream",
-            # Turns off response buffering in nginx.
-            headers={"X-Accel-Buffering": "no"},
-        )
-        response.call_on_close(release_slot)
-        return response
+        finally:
+            self._slots.release()
 
 
 def init_answer_streams(app: Flask) -> None:

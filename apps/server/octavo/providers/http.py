@@ -162,11 +162,14 @@ def _send_once(
     settings: ProviderSettings, method: str, url: str, options: dict[str, Any]
 ) -> requests.Response:
     headers = {"Accept-Encoding": "identity"}
-    if urlsplit(url)[:2] == urlsplit(settings.base_url)[:2]:
+    is_provider_origin = urlsplit(url)[:2] == urlsplit(settings.base_url)[:2]
+    ca_bundle_path = settings.ca_bundle_path if is_provider_origin else None
+    if is_provider_origin:
         headers["Authorization"] = f"Bearer {settings.api_key.get_secret_value()}"
     with convert_network_errors():
         return _adapter.send(
             requests.Request(method, url, headers=headers, **options).prepare(),
             stream=True,
+            verify=str(ca_bundle_path) if ca_bundle_path else True,
             timeout=(settings.connect_timeout_seconds, settings.read_timeout_seconds),
         )

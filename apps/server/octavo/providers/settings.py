@@ -1,7 +1,7 @@
 from ipaddress import ip_address
 from urllib.parse import urlsplit
 
-from pydantic import BaseModel, ConfigDict, Field, SecretStr, field_validator
+from pydantic import BaseModel, ConfigDict, Field, FilePath, SecretStr, field_validator
 
 
 def is_loopback_host(hostname: str) -> bool:
@@ -19,6 +19,8 @@ class ProviderSettings(BaseModel):
     base_url: str
     api_key: SecretStr
     model: str = Field(min_length=1)
+    # The certificates to trust instead of the public authorities, for a self-hosted service.
+    ca_bundle_path: FilePath | None = None
     connect_timeout_seconds: float = Field(default=10, gt=0)
     # The longest interval without a byte from the provider.
     read_timeout_seconds: float = Field(default=60, gt=0)

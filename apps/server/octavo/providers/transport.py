@@ -8,6 +8,7 @@
 import http.client
 import socket
 import threading
+import time
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 from contextvars import ContextVar
@@ -19,6 +20,8 @@ from urllib3.connection import HTTPConnection, HTTPSConnection
 from urllib3.util.wait import wait_for_read
 
 CHUNK_TERMINATOR = b"\r\n"
+# Bounds one read if data never pauses, or if a server sends a terminator with the next chunk.
+MAX_COALESCING_SECONDS = 0.05
 
 _active_signal: ContextVar["AbortSignal | None"] = ContextVar("abort_signal", default=None)
 # Guards `abort_signal` on every connection, so that a late abort cannot reach the next request.
@@ -72,9 +75,12 @@ class _CoalescingResponse(http.client.HTTPResponse):
 
     def read1(self, n: int = -1) -> bytes:
         data = part = super().read1(n)
+        deadline = time.monotonic() + MAX_COALESCING_SECONDS
         # A connection failure must not discard `data`; the next call reports it.
         with suppress(http.client.HTTPException, OSError):
-            while part and len(data) < n and self._has_unread_data():
+            while (
+                part and len(data) < n and time.monotonic() < deadline and self._has_unread_data()
+            ):
                 part = super().read1(n - len(data))
                 data += part
         return data

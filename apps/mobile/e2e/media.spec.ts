@@ -63,6 +63,16 @@ test.describe('with an image in the viewer', () => {
       .toMatchObject([{ name: 'red kite.jpg', mimeType: 'image/jpeg' }]);
   });
 
+  test('an edit to a remixed prompt survives a change of tabs', async ({ page }) => {
+    await page.getByTestId('next-remix').click();
+    await page.getByTestId('create-prompt').fill('blue kite');
+
+    await page.getByTestId('tab-Library').click();
+    await page.getByTestId('tab-Create').click();
+
+    await expect(page.getByTestId('create-prompt')).toHaveValue('blue kite');
+  });
+
   test('a double tap zooms in', async ({ page }) => {
     const content = page.getByTestId('zoom-content');
 

@@ -8,9 +8,10 @@ import { Badge, IconButton } from '../design';
 import { useFormatters } from '../i18n';
 import { selectActiveJobs, selectIsConsentRequested, useAppSelector } from '../state';
 import { JobsSheet } from './JobsSheet';
+import type { OpenMode } from './useOpenJob';
 
 /** The header button that counts the active jobs and opens the Jobs sheet. */
-export function JobsButton() {
+export function JobsButton({ openMode }: { openMode?: OpenMode }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const activeJobCount = useAppSelector(state => selectActiveJobs(state).length);
@@ -40,7 +41,11 @@ export function JobsButton() {
           <Badge label={formatNumber(activeJobCount)} />
         </View>
       )}
-      <JobsSheet isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
+      <JobsSheet
+        openMode={openMode}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      />
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, Sheet, useDeferredAction } from '../design';
 import { isJobActive, selectJobs, useAppSelector } from '../state';
 import { JobRow } from './JobRow';
-import { useOpenJob } from './useOpenJob';
+import { useOpenJob, type OpenMode } from './useOpenJob';
 
 const MAX_FINISHED_JOB_COUNT = 15;
 
@@ -19,13 +19,14 @@ const selectListedJobs = createSelector([selectJobs], jobs => {
 interface JobsSheetProps {
   isVisible: boolean;
   onClose: () => void;
+  openMode?: OpenMode;
 }
 
-export function JobsSheet(props: JobsSheetProps) {
+export function JobsSheet({ openMode, ...visibility }: JobsSheetProps) {
   const { t } = useTranslation();
   const jobs = useAppSelector(selectListedJobs);
-  const openJob = useOpenJob();
-  const { modalProps, closeAndRun } = useDeferredAction(props);
+  const openJob = useOpenJob(openMode);
+  const { modalProps, closeAndRun } = useDeferredAction(visibility);
   return (
     <Sheet testID="jobs-sheet" title={t('jobs.title')} {...modalProps}>
       {jobs.length === 0 && (

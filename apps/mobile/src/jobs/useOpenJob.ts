@@ -4,6 +4,8 @@ import { useCallback } from 'react';
 import type { Job } from '../api';
 import type { RootStackParamList } from '../navigation/types';
 
+export type OpenMode = 'push' | 'replace';
+
 type Route = {
   [Name in keyof RootStackParamList]: [Name, RootStackParamList[Name]];
 }[keyof RootStackParamList];
@@ -16,7 +18,7 @@ function getJobRoute({ id, type, resultId }: Job): Route {
 }
 
 /** Returns a function that opens a job's result, or its progress screen while it has none. */
-export function useOpenJob(mode: 'push' | 'replace' = 'push'): (job: Job) => void {
+export function useOpenJob(mode: OpenMode = 'push'): (job: Job) => void {
   const navigation = useNavigation();
   return useCallback(
     job => {

@@ -18,7 +18,7 @@ export function JobProgressScreen({ navigation, route }: RootScreenProps<'JobPro
         title={job ? t(`tools.${JOB_TOOLS[job.type]}`) : t('jobs.title')}
         onBack={() => navigation.goBack()}
       >
-        <JobsButton />
+        <JobsButton openMode="replace" />
       </Header>
       {job && !isResultDeleted ? (
         <JobProgress job={job} />

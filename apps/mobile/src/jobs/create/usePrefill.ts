@@ -64,11 +64,17 @@ function applyParams(params: CreateParams): AppThunk<DraftChanges | null> {
     if (!hasPrefill(params)) return null;
     dispatch(generationDraftChanged(buildDraft(tool, params)));
 
-    const prompt = previousDraft.prompt.trim();
-    const isKept =
-      prompt === '' ||
-      prompt === params.prompt ||
-      selectJobs(getState()).some(job => job.input.prompt === prompt);
+    const submittedTexts = selectJobs(getState()).flatMap(({ input }) => [
+      input.prompt,
+      input.lyrics,
+    ]);
+    const typedTexts = [
+      previousDraft.prompt,
+      'lyrics' in previousDraft ? previousDraft.lyrics : '',
+    ];
+    const isKept = typedTexts.every(text =>
+      ['', params.prompt, ...submittedTexts].includes(text.trim())
+    );
     return isKept ? null : { [tool]: previousDraft };
   };
 }

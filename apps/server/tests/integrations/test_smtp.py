@@ -1,16 +1,10 @@
-import ssl
-from ipaddress import ip_address
-
 import pytest
 from aiosmtpd.smtp import AuthResult
-from cryptography import x509
-from cryptography.hazmat.primitives.serialization import Encoding
 
 from octavo.integrations.smtp import SmtpMailer, SmtpSettings
 from octavo.mail import MailError
-from tests.support.certificates import issue_certificate
-from tests.support.keys import encode_private_key
 from tests.support.smtp import serve_smtp
+from tests.support.tls import create_server_context, write_loopback_certificate
 
 RECIPIENT = "name@example.com"
 SENDER = "Octavo <codes@example.com>"
@@ -23,21 +17,12 @@ def send_mail(inbox, subject="Subject", text="Text", **options):
 
 @pytest.fixture
 def certificate_file(tmp_path):
-    loopback_name = x509.SubjectAlternativeName([x509.IPAddress(ip_address("127.0.0.1"))])
-    credential = issue_certificate("SMTP", is_authority=True, extensions=[loopback_name])
-    path = tmp_path / "server.pem"
-    path.write_bytes(
-        credential.certificate.public_bytes(Encoding.PEM)
-        + encode_private_key(credential.private_key)
-    )
-    return path
+    return write_loopback_certificate(tmp_path)
 
 
 @pytest.fixture
 def server_context(certificate_file):
-    context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
-    context.load_cert_chain(certificate_file)
-    return context
+    return create_server_context(certificate_file)
 
 
 @pytest.fixture

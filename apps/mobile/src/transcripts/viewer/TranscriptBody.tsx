@@ -1,10 +1,9 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { api, type Transcript } from '../../api';
-import { ErrorState, Notice, SkeletonRows, spacing } from '../../design';
-import { useRemotePlayback, useUrlRefresh } from '../../device';
+import { ErrorState, SkeletonRows, spacing } from '../../design';
+import { LoadFailureNotice, useRemotePlayback, useUrlRefresh } from '../../device';
 import { useErrorMessage } from '../../i18n';
 import { useAppDispatch } from '../../state';
 import { fetchTranscript } from './requests';
@@ -19,7 +18,6 @@ interface TranscriptBodyProps {
 }
 
 export function TranscriptBody({ transcript, startSec }: TranscriptBodyProps) {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const getErrorMessage = useErrorMessage();
   const { data, error, refetch } = api.useListTranscriptSegmentsQuery(transcript.id);
@@ -58,13 +56,7 @@ export function TranscriptBody({ transcript, startSec }: TranscriptBodyProps) {
     <>
       <View style={styles.player}>
         <TranscriptPlayer transcript={transcript} playback={playback} />
-        {urlRefresh.hasFailed && (
-          <Notice
-            tone="warning"
-            message={t('transcript.playbackFailed')}
-            action={{ label: t('common.retry'), onPress: urlRefresh.retry }}
-          />
-        )}
+        <LoadFailureNotice urlRefresh={urlRefresh} />
       </View>
       {renderSegments()}
     </>

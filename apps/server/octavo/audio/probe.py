@@ -12,11 +12,14 @@ def measure_audio_duration(path: Path) -> float:
     """
     with open_container(path) as container:
         stream = get_audio_stream(container)
-        start_tick = end_tick = None
+        summed_ticks = end_tick = 0
         for packet in container.demux(stream):
-            if packet.pts is not None:
-                start_tick = max(packet.pts, 0) if start_tick is None else start_tick
+            # Packets before time 0 hold the encoder's priming samples.
+            if packet.pts is not None and packet.pts >= 0:
+                summed_ticks += packet.duration or 0
                 end_tick = packet.pts + (packet.duration or 0)
-        if start_tick is None or end_tick is None or end_tick <= start_tick or not stream.time_base:
+        # Timestamps restart in concatenated files, and WebM rounds each packet's duration down.
+        tick_count = max(summed_ticks, end_tick - max(stream.start_time or 0, 0))
+        if tick_count <= 0 or not stream.time_base:
             raise ApiError(ErrorCode.FILE_DAMAGED)
-        return float((end_tick - start_tick) * stream.time_base)
+        return float(tick_count * stream.time_base)

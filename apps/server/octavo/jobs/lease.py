@@ -11,8 +11,9 @@ from sqlalchemy import Engine, update
 from sqlalchemy.exc import SQLAlchemyError
 
 from octavo.database import db, get_utc_now
+from octavo.errors import ErrorCode
 from octavo.jobs.models import Job, JobStatus
-from octavo.jobs.transitions import lock_job
+from octavo.jobs.transitions import abort_job, lock_job
 from octavo.providers.transport import AbortSignal
 
 logger = logging.getLogger(__name__)
@@ -79,6 +80,10 @@ def claim_job(user_id: UUID, job_id: UUID) -> Job | None:
     with lock_job(user_id, job_id) as (job, revision):
         now = get_utc_now()
         if not job.is_active or job.lease_id or job.next_run_at > now:
+            return None
+        if job.is_overdue:
+            # A backlog that delays this task also delays the periodic check for timeouts.
+            abort_job(job, revision, ErrorCode.JOB_TIMEOUT)
             return None
         job.lease_id, job.lease_expires_at = uuid4(), now + LEASE_DURATION
         if job.status == JobStatus.QUEUED:

@@ -40,7 +40,7 @@ def _recover_job(user_id: UUID, job_id: UUID) -> None:
         now = get_utc_now()
         if not job.is_active:
             return
-        if job.created_at <= now - JOB_TIMEOUT:
+        if job.is_overdue:
             abort_job(job, revision, ErrorCode.JOB_TIMEOUT)
         elif job.lease_expires_at and job.lease_expires_at > now:
             return

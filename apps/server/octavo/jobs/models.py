@@ -6,6 +6,7 @@ from typing import Any
 from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
+from octavo.database import get_utc_now
 from octavo.errors import ErrorCode
 from octavo.quota.models import QuotaType
 from octavo.revisions import SyncedRow
@@ -71,6 +72,10 @@ class Job(SyncedRow):
     @property
     def is_active(self) -> bool:
         return self.finished_at is None
+
+    @property
+    def is_overdue(self) -> bool:
+        return self.created_at <= get_utc_now() - JOB_TIMEOUT
 
     @property
     def is_succeeded(self) -> bool:

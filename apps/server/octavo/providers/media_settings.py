@@ -42,5 +42,5 @@ class TranscriptionSettings(ProviderSettings):
     # False for models that answer in `json` only: short chunks then become the segments.
     has_timestamps: bool = True
     # 600 seconds of 16 kHz WAV is 19 MB, within the usual limit of 25 MB.
-    max_chunk_seconds: float = Field(default=120, ge=2, le=600)
+    max_chunk_seconds: float = Field(default=60, ge=2, le=600)
     max_concurrent_request_count: int = Field(default=10, ge=1)

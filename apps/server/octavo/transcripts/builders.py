@@ -25,7 +25,8 @@ PREVIEW_LENGTH = 160
 
 def encode_playback_audio(chunks: Sequence[AudioChunk], output_path: Path) -> None:
     """Encode the samples that were transcribed, so that every timestamp matches the playback."""
-    encode_audio((chunk.read_samples() for chunk in chunks), SPEECH_FORMAT, SPEECH_M4A, output_path)
+    blocks = (block for chunk in chunks for block in chunk.read_blocks())
+    encode_audio(blocks, SPEECH_FORMAT, SPEECH_M4A, output_path)
 
 
 def prepare_transcript(

@@ -1,6 +1,7 @@
 """Splits a recording into WAV files that fit in one provider request each."""
 
 import wave
+from collections.abc import Iterator
 from dataclasses import dataclass
 from pathlib import Path
 
@@ -30,9 +31,10 @@ class AudioChunk:
     def is_audible(self) -> bool:
         return int((self.levels > _MIN_AUDIBLE_LEVEL).sum()) >= _MIN_AUDIBLE_WINDOW_COUNT
 
-    def read_samples(self) -> Samples:
+    def read_blocks(self) -> Iterator[Samples]:
         with wave.open(str(self.path)) as wav_file:
-            return np.frombuffer(wav_file.readframes(wav_file.getnframes()), np.int16)[:, None]
+            while data := wav_file.readframes(SPEECH_FORMAT.rate_hz):
+                yield np.frombuffer(data, np.int16)[:, None]
 
 
 def write_chunks(

@@ -69,3 +69,9 @@ def test_playlist_that_names_another_file_is_not_followed(path):
 
     with pytest.raises(ApiError, match="unsupported file"):
         measure_audio_duration(path)
+
+
+def test_concatenated_ogg_files_are_measured_in_full(path):
+    path.write_bytes(b"".join(create_audio(2, encoding=ENCODINGS["ogg"]) for _ in range(2)))
+
+    assert measure_audio_duration(path) == pytest.approx(4, abs=0.15)

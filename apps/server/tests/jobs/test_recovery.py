@@ -84,6 +84,16 @@ def test_job_times_out_after_ten_minutes_with_one_refund(app, account, tasks):
     assert get_used_quota(account, "image") == 1
 
 
+def test_job_that_waited_ten_minutes_in_the_queue_is_not_run(account, tasks, stand_in):
+    job = submit_job(account)
+
+    with advance_clock(minutes=10):
+        tasks.run_queued()
+
+    assert get_outcome(account, job) == ("failed", "job_timeout")
+    assert stand_in.list_requests("/images") == []
+
+
 def test_failure_after_midnight_refunds_the_day_that_was_charged(app, account):
     midnight = datetime.now(UTC).replace(hour=0, minute=0, second=0) + timedelta(days=1)
     with time_machine.travel(midnight - timedelta(minutes=5)):

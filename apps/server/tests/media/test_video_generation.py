@@ -115,3 +115,12 @@ def test_cancel_deletes_the_render_at_the_provider(pro_account, tasks):
     tasks.run_queued()
 
     assert videos._renders == {}
+
+
+def test_stored_render_is_deleted_at_the_provider(pro_account, tasks):
+    videos._renders.clear()
+    job = submit_job(pro_account, "video")
+    run_first_poll(tasks)
+
+    assert get_outcome(pro_account, job) == ("succeeded", None)
+    assert videos._renders == {}

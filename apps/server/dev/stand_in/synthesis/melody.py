@@ -38,7 +38,7 @@ def compose_melody(description: str) -> NDArray[np.float64]:
             motif_interval = motif[(2 * first_beat + step_index) % len(motif)]
             if motif_interval is not None:
                 add_note(root + motif_interval + 7, first_beat + step_index / 2, 1.5, 0.5 * gain)
-    return 0.8 * track / np.abs(track).max()
+    return 0.8 * np.trim_zeros(track) / np.abs(track).max()
 
 
 def _synthesize_note(frequency_hz: float, length: int) -> NDArray[np.float64]:

@@ -59,15 +59,24 @@ class VideoHandler(GenerationHandler):
             item = build_video_item(context.user_id, context.job_id, video_input, path)
         return create_media_result(context, item)
 
+    def release_input(self, job: Job) -> None:
+        if job.is_succeeded:
+            _delete_render(job)
+
     def release_resources(self, job: Job) -> None:
-        settings = get_settings().video
-        if settings and job.provider_job_id:
-            try:
-                delete_render(settings, job.provider_job_id)
-            except ProviderError as error:
-                # Not every service can cancel a render.
-                logger.info("The render of job_id=%s was not deleted: %s", job.id, error)
+        _delete_render(job)
         super().release_resources(job)
+
+
+def _delete_render(job: Job) -> None:
+    """Stop a render that is in progress, and remove the provider's copy of a completed one."""
+    settings = get_settings().video
+    if settings and job.provider_job_id:
+        try:
+            delete_render(settings, job.provider_job_id)
+        except ProviderError as error:
+            # Not every service has this route.
+            logger.info("The render of job_id=%s was not deleted: %s", job.id, error)
 
 
 def _get_poll_delay(context: JobContext, settings: VideoSettings) -> float:

@@ -1,0 +1,52 @@
+"""Providers that answer with a download URL on another origin instead of the file."""
+
+import pytest
+from aiohttp import web
+
+from dev.stand_in.background import serve_in_background
+from octavo.providers import image as image_client
+from tests.support.jobs import generate_media, get_outcome, submit_job
+from tests.support.media_files import create_noise_image, encode_image
+
+
+def create_server(method, path, handler):
+    app = web.Application()
+    app.router.add_route(method, path, handler)
+    return serve_in_background(app)
+
+
+@pytest.fixture
+def download_headers(settings, override_settings):
+    """Configures such an image provider, and collects the headers of each download."""
+    headers = []
+
+    async def send_file(request):
+        headers.append(request.headers)
+        return web.Response(body=encode_image(create_noise_image((64, 64))))
+
+    async def send_url(_request):
+        return web.json_response({"data": [{"url": f"{bucket_url}/result"}]})
+
+    with (
+        create_server("GET", "/result", send_file) as bucket_url,
+        create_server("POST", "/images/generations", send_url) as provider_url,
+    ):
+        override_settings(image=settings.image.model_copy(update={"base_url": provider_url}))
+        yield headers
+
+
+def test_result_is_downloaded_without_the_api_key(account, tasks, download_headers):
+    item = generate_media(account, tasks)
+
+    (headers,) = download_headers
+    assert item["width"] == 64
+    assert "Authorization" not in headers
+
+
+@pytest.mark.usefixtures("download_headers")
+def test_result_over_the_size_limit_fails_the_job(account, tasks, monkeypatch):
+    monkeypatch.setattr(image_client, "MAX_IMAGE_BYTES", 1000)
+    job = submit_job(account)
+    tasks.run_queued()
+
+    assert get_outcome(account, job) == ("failed", "provider_error")

@@ -13,7 +13,7 @@ export function useDraft(key: string | null, initialText: string | undefined) {
   const [text, setText] = useState(initialText ?? storedText);
 
   function saveText(value: string) {
-    if (key !== null) dispatch(draftChanged({ key, text: value }));
+    if (key !== null && value !== storedText) dispatch(draftChanged({ key, text: value }));
   }
 
   const saveRef = useLatest(() => saveText(text));

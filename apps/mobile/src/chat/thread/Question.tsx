@@ -59,7 +59,11 @@ export const Question = memo(function Question({ message, onMenuRequest }: Quest
       {photoIds.length > 0 && (
         <View style={styles.photos}>
           {photoIds.map(photoId => (
-            <View key={photoId} testID="question-photo" style={[styles.photo, fill]}>
+            <View
+              key={photoId}
+              testID="question-photo"
+              style={[styles.photo, fill, { borderColor: colors.border }]}
+            >
               <MessagePhoto photoId={photoId} />
             </View>
           ))}
@@ -94,7 +98,13 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     marginBottom: spacing.xs,
   },
-  photo: { width: 112, height: 112, borderRadius: radii.thumbnail, overflow: 'hidden' },
+  photo: {
+    width: 112,
+    height: 112,
+    borderWidth: 1,
+    borderRadius: radii.thumbnail,
+    overflow: 'hidden',
+  },
   failure: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
   shrinkable: { flexShrink: 1 },
 });

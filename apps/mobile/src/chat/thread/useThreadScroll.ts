@@ -40,8 +40,12 @@ export function useThreadScroll(turns: Turn[]) {
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     const hasShrunk = layout.height < metrics.viewportHeight;
-    if (hasShrunk && isAtEnd) void listRef.current?.scrollToEnd({ animated: false });
-    metrics.viewportHeight = layout.height;
+    if (hasShrunk && isAtEnd) {
+      metrics.viewportHeight = layout.height;
+      void listRef.current?.scrollToEnd({ animated: false });
+    } else {
+      updateMetrics({ viewportHeight: layout.height });
+    }
     setViewportHeight(layout.height);
   }
 

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -23,11 +23,14 @@ export function SwipeRow({ onDelete, children, testID = 'swipe-row' }: SwipeRowP
   const { t } = useTranslation();
   const { colors, isRtl } = useTheme();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  // A swipe must not end as a press on the row, and a press on an open row only closes it.
+  const [isSwiped, setIsSwiped] = useState(false);
   const label = t('common.delete');
 
   function handleDeletePress() {
     // A list may recycle this row for another item.
     swipeableRef.current?.reset();
+    setIsSwiped(false);
     onDelete();
   }
 
@@ -51,8 +54,10 @@ export function SwipeRow({ onDelete, children, testID = 'swipe-row' }: SwipeRowP
       overshootRight={false}
       renderLeftActions={isRtl ? renderDeleteButton : undefined}
       renderRightActions={isRtl ? undefined : renderDeleteButton}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
     >
-      <View style={{ backgroundColor: colors.background }}>
+      <View style={[{ backgroundColor: colors.background }, isSwiped && styles.inert]}>
         {children({
           accessibilityActions: [{ name: 'delete', label }],
           onAccessibilityAction: onDelete,
@@ -63,6 +68,7 @@ export function SwipeRow({ onDelete, children, testID = 'swipe-row' }: SwipeRowP
 }
 
 const styles = StyleSheet.create({
+  inert: { pointerEvents: 'none' },
   button: {
     minWidth: 80,
     alignItems: 'center',

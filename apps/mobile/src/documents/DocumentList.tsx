@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { EmptyState, ErrorState, SkeletonRows, spacing } from '../design';
 import { useErrorMessage } from '../i18n';
@@ -43,7 +44,11 @@ function ListPlaceholder({ onRetry }: { onRetry: () => void }) {
     );
   }
   if (errorCode) return <ErrorState message={getErrorMessage(errorCode)} onRetry={onRetry} />;
-  return <SkeletonRows />;
+  return (
+    <View style={styles.placeholder}>
+      <SkeletonRows />
+    </View>
+  );
 }
 
 /** `onRetry` receives the ID of the job that a retry starts. */
@@ -52,20 +57,22 @@ export function DocumentList({ onRetry }: { onRetry: (jobId: string) => void }) 
   const items = useAppSelector(selectListItems);
   const { run, isPending } = useAsyncAction();
   const refresh = () => run(() => dispatch(syncNow()));
+  if (items.length === 0) return <ListPlaceholder onRetry={refresh} />;
   return (
-    // Not a FlashList, whose recycling would move a card's open menu or error to another card.
-    <FlatList
+    <FlashList
       data={items}
       keyExtractor={item => item.id}
-      renderItem={({ item }) =>
-        'file' in item ? (
-          <UploadCard upload={item} onRetry={onRetry} />
-        ) : (
-          <DocumentCard document={item} onRetry={onRetry} />
-        )
-      }
-      ListEmptyComponent={<ListPlaceholder onRetry={refresh} />}
-      contentContainerStyle={styles.content}
+      renderItem={({ item }) => (
+        // The key keeps a card's open menu or error from being recycled for another file.
+        <View key={item.id} style={styles.item}>
+          {'file' in item ? (
+            <UploadCard upload={item} onRetry={onRetry} />
+          ) : (
+            <DocumentCard document={item} onRetry={onRetry} />
+          )}
+        </View>
+      )}
+      maintainVisibleContentPosition={{ disabled: true }}
       refreshing={isPending}
       onRefresh={refresh}
     />
@@ -73,10 +80,6 @@ export function DocumentList({ onRetry }: { onRetry: (jobId: string) => void }) 
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    gap: 10,
-    paddingHorizontal: spacing.screen,
-    paddingVertical: spacing.sm,
-  },
+  item: { paddingHorizontal: spacing.screen, paddingVertical: 5 },
+  placeholder: { flex: 1, paddingHorizontal: spacing.screen },
 });

@@ -9,6 +9,7 @@ import {
   documentUploadRemoved,
   documentUploadStarted,
 } from './documentUploadsSlice';
+import { mutateJob } from './jobs';
 import { callApi, uploadFile } from './requests';
 import { syncNow } from './sync';
 import type { AppThunk } from './thunk';
@@ -17,32 +18,31 @@ import type { AppThunk } from './thunk';
 export function uploadDocument(id: string, file: DeviceFile): AppThunk<Promise<void>> {
   return async dispatch => {
     const controller = new AbortController();
-    const stopListening = dispatch(
+    dispatch(
       addListener({
         predicate: action => documentUploadRemoved.match(action) && action.payload === id,
-        effect: () => controller.abort(),
+        effect(_action, listener) {
+          listener.unsubscribe();
+          controller.abort();
+        },
       })
     );
     dispatch(documentUploadStarted({ id, file }));
     try {
       if (!(await dispatch(ensureAiConsent()))) throw new ApiError('consent_required');
-      const job = await dispatch(
-        uploadFile<Job>({
-          url: '/documents',
-          file,
-          fields: { id },
-          signal: controller.signal,
-          onProgress: progress => dispatch(documentUploadChanged({ id, progress })),
-        })
-      );
-      dispatch(changesReceived({ jobs: [job] }));
+      const upload = uploadFile<Job>({
+        url: '/documents',
+        file,
+        fields: { id },
+        signal: controller.signal,
+        onProgress: progress => dispatch(documentUploadChanged({ id, progress })),
+      });
+      await dispatch(mutateJob(upload));
       // The sync brings the document, which takes the place of the upload in the list.
       await dispatch(syncNow());
       dispatch(documentUploadRemoved(id));
     } catch (error) {
       dispatch(documentUploadChanged({ id, errorCode: toApiError(error).code }));
-    } finally {
-      stopListening();
     }
   };
 }

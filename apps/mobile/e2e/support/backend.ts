@@ -16,6 +16,8 @@ export interface FaultConfig {
   failureMode?: 'error' | 'refusal' | 'timeout' | 'disconnect' | null;
   delayMs?: number;
   tokenIntervalMs?: number;
+  /** Limits the fault to requests whose path contains this text. */
+  path?: string;
 }
 
 /** The real API and the stand-in server that the tests run against. */

@@ -12,6 +12,8 @@ import {
 
 const APP_LOCALE_DIRECTORY = 'src/i18n/locales';
 const CATALOG_ROOTS = ['src', '../server/octavo'];
+/** `generateIosStrings.ts` copies these keys into the Xcode project. */
+const NATIVE_KEY_PREFIX = 'iosPermissions.';
 const MAX_PRINTED_PROBLEMS_PER_FILE = 25;
 
 function listFiles(directory: string, pattern: RegExp): string[] {
@@ -47,7 +49,11 @@ function checkKeyUsage(): void {
   const source = listFiles('src', /(?<!\.test)\.tsx?$/)
     .map(file => readFileSync(file, 'utf8'))
     .join('\n');
-  reportProblems('Unused keys', findUnusedKeys(readCatalog(APP_LOCALE_DIRECTORY, 'en'), source));
+  const unusedKeys = findUnusedKeys(readCatalog(APP_LOCALE_DIRECTORY, 'en'), source);
+  reportProblems(
+    'Unused keys',
+    unusedKeys.filter(key => !key.startsWith(NATIVE_KEY_PREFIX))
+  );
 }
 
 const requestedTags = process.argv.slice(2);

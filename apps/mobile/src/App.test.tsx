@@ -11,6 +11,13 @@ import { App } from './App';
 import { PLAN_IDS } from './native';
 import { STORAGE_KEYS } from './state';
 
+function createSignedInApi() {
+  const server = createFakeApi();
+  server.respond('PATCH /me', buildUser());
+  server.respond('GET /sync', buildSyncPage());
+  return server;
+}
+
 async function createSignedInServices() {
   const services = createFakeServices();
   await services.secureStorage.setItem(STORAGE_KEYS.token, 'token');
@@ -26,7 +33,7 @@ test('asks for the language on first launch', async () => {
 });
 
 test('syncs when an unreachable server answers the probe', async () => {
-  const server = createFakeApi();
+  const server = createSignedInApi();
   server.respond('GET /sync', NETWORK_FAILURE, buildSyncPage());
   server.respond('GET /health', { status: 'ok' });
 
@@ -36,8 +43,7 @@ test('syncs when an unreachable server answers the probe', async () => {
 });
 
 test('sends an unfinished transaction again at launch', async () => {
-  const server = createFakeApi();
-  server.respond('GET /sync', buildSyncPage());
+  const server = createSignedInApi();
   server.respond('POST /purchases', buildUser({ isPro: true }));
   const services = await createSignedInServices();
   const { transaction } = await services.billing.purchase(PLAN_IDS.year, 'user-1');

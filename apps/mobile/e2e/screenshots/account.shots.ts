@@ -99,7 +99,7 @@ test('seeded account', async ({ app, page, capture }) => {
   await app.signIn({ isPro: true, isSeeded: true });
   await expect(page.getByTestId('home-recent')).toBeVisible();
   await capture('home');
-  await page.getByTestId('home-recent').getByRole('button').nth(1).click();
+  await page.getByTestId('home-recent').getByTestId('tile-image').first().click();
   await page.getByTestId('media-menu').click();
   await page.getByTestId('media-report').click();
   await page.getByTestId('report-inaccurate').click();

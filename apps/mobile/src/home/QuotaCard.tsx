@@ -11,6 +11,7 @@ import {
   selectSyncErrorCode,
   useAppSelector,
 } from '../state';
+import { useGridColumnCount } from './useGridColumnCount';
 
 function QuotaMeter({ type, tool, limit }: (typeof PLAN_QUOTAS)[number] & { limit: number }) {
   const { t } = useTranslation();
@@ -38,6 +39,7 @@ export function QuotaCard({ onGetPro }: { onGetPro: () => void }) {
   const quota = useAppSelector(selectQuota);
   const isPro = useAppSelector(selectIsPro);
   const hasSyncFailed = useAppSelector(selectSyncErrorCode) !== null;
+  const isSingleRow = useGridColumnCount() === 4 && !isPro;
   if (!quota) return !hasSyncFailed && <Skeleton height={116} radius={radii.card} />;
 
   return (
@@ -61,7 +63,7 @@ export function QuotaCard({ onGetPro }: { onGetPro: () => void }) {
       </View>
       <View style={styles.meters}>
         {PLAN_QUOTAS.filter(({ type }) => quota.usage[type].limit > 0).map(entry => (
-          <View key={entry.type} style={[styles.meter, isPro && styles.thirdWidth]}>
+          <View key={entry.type} style={[styles.meter, !isSingleRow && styles.thirdWidth]}>
             <QuotaMeter {...entry} limit={quota.usage[entry.type].limit} />
           </View>
         ))}
@@ -84,6 +86,6 @@ const styles = StyleSheet.create({
   meters: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   // A meter is at least as wide as its label, so long labels and large text wrap to another row.
   meter: { flexGrow: 1, minWidth: '16%' },
-  thirdWidth: { flexBasis: '30%' },
+  thirdWidth: { minWidth: '30%', flexGrow: 0 },
   label: { marginBottom: 6, fontSize: 11 },
 });

@@ -3,15 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing, type ToolName, ToolTile } from '../design';
 import { selectIsPro, useAppSelector } from '../state';
-import { useTextRelativeWidth } from './useTextRelativeWidth';
-
-const FOUR_COLUMN_MIN_WIDTH = 300;
+import { useGridColumnCount } from './useGridColumnCount';
 
 /** Shows one tile for each entry of `actions`, in the order of the entries. */
 export function ToolGrid({ actions }: { actions: Partial<Record<ToolName, () => void>> }) {
   const { t } = useTranslation();
   const isPro = useAppSelector(selectIsPro);
-  const width = useTextRelativeWidth() >= FOUR_COLUMN_MIN_WIDTH ? '25%' : '50%';
+  const width = `${Math.floor(100 / useGridColumnCount())}%` as const;
 
   return (
     <View style={styles.grid}>

@@ -1,6 +1,6 @@
 import { createTestStore } from '../../test/createTestStore';
 import { buildConversation, buildSyncPage, buildUser } from '../../test/factories';
-import { NETWORK_FAILURE } from '../../test/fakeApi';
+import { buildErrorResponse, NETWORK_FAILURE } from '../../test/fakeApi';
 import {
   changesReceived,
   selectConversations,
@@ -89,6 +89,15 @@ describe('syncNow', () => {
 
     expect(listTitles(store)).toEqual(['Cached']);
     expect(selectIsOffline(store.getState())).toBe(true);
+  });
+
+  test('continues when the server refuses the interface language', async () => {
+    const { store, server } = createTestStore({ data: { user: buildUser({ locale: 'de' }) } });
+    server.respond('PATCH /me', buildErrorResponse(400, 'invalid_request'));
+
+    await store.dispatch(syncNow());
+
+    expect(server.getRequests('GET /sync')).toHaveLength(1);
   });
 
   test('sends the interface language only once', async () => {

@@ -1,4 +1,4 @@
-import { api, toApiError, type UpdateUserApiArg } from '../api';
+import { api, hasErrorCode, toApiError, type UpdateUserApiArg } from '../api';
 import { i18n } from '../i18n';
 import { changesReceived } from './changes';
 import { callApi } from './requests';
@@ -19,7 +19,12 @@ function uploadLocale(): AppThunk<Promise<void>> {
     const locale = i18n.language;
     const { account, sync } = getState();
     if (sync.uploadedLocale === locale) return;
-    if (account.user?.locale !== locale) await dispatch(updateUser({ locale }));
+    try {
+      if (account.user?.locale !== locale) await dispatch(updateUser({ locale }));
+    } catch (error) {
+      // A server that does not have this language yet must not stop every sync.
+      if (!hasErrorCode(error, 'invalid_request')) throw error;
+    }
     dispatch(localeUploaded(locale));
   };
 }

@@ -1,9 +1,4 @@
-import {
-  createAsyncThunk,
-  type ThunkAction,
-  type ThunkDispatch,
-  type UnknownAction,
-} from '@reduxjs/toolkit';
+import type { Action, ThunkDispatch, UnknownAction, UnsubscribeListener } from '@reduxjs/toolkit';
 
 import type { ApiClient } from '../api';
 import type { Services } from '../native';
@@ -16,12 +11,14 @@ export interface ThunkExtra {
   syncQueue: CoalescingQueue;
 }
 
-export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
+export interface AppDispatch extends ThunkDispatch<RootState, ThunkExtra, UnknownAction> {
+  <Result>(thunk: AppThunk<Result>): Result;
+  /** The listener middleware answers `addListener` with the function that removes the listener. */
+  (action: Action<'listenerMiddleware/add'>): UnsubscribeListener;
+}
 
-export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkExtra, UnknownAction>;
-
-export const createAppThunk = createAsyncThunk.withTypes<{
-  state: RootState;
-  dispatch: AppDispatch;
-  extra: ThunkExtra;
-}>();
+export type AppThunk<Result = void> = (
+  dispatch: AppDispatch,
+  getState: () => RootState,
+  extra: ThunkExtra
+) => Result;

@@ -19,7 +19,7 @@ from octavo.providers.settings import ChatSettings
 from octavo.retrieval.grounding import GroundingPlan
 
 # After the first token, tokens are sent in batches: a wake-up per token triples the CPU time.
-BATCH_INTERVAL_SECONDS = 0.1
+BATCH_INTERVAL_SECONDS = 0.12
 FINISH_RETRY_INTERVAL_SECONDS = 1
 
 logger = logging.getLogger(__name__)

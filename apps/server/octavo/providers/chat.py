@@ -15,7 +15,10 @@ from octavo.schemas import remove_unstorable_characters
 
 MAX_LINE_BYTES = 1024 * 1024
 MAX_ANSWER_LENGTH = 200_000
-DATA_PREFIX = b"data:"
+DATA_PREFIX = "data:"
+
+# raw_decode takes half the time of json.loads, and runs once per token.
+_decoder = json.JSONDecoder()
 
 
 class ChatMessage(TypedDict):
@@ -69,19 +72,17 @@ def complete_chat(
     return "".join(stream_chat(settings, messages, abort_signal))
 
 
-def _read_lines(response: requests.Response) -> Iterator[list[bytes]]:
-    """Yield the complete lines of each read, as bytes: a read can end inside a UTF-8 sequence."""
+def _read_lines(response: requests.Response) -> Iterator[list[str]]:
+    """Yield the complete lines of each read. The rest can end inside a UTF-8 sequence."""
     incomplete_line = b""
-    while True:
-        with convert_network_errors():
-            data = response.raw.read1(READ_SIZE_BYTES)
-        if not data:
-            yield [incomplete_line]
-            return
-        *lines, incomplete_line = (incomplete_line + data).split(b"\n")
-        if len(incomplete_line) > MAX_LINE_BYTES:
-            raise ProviderError(f"Chat stream line exceeds {MAX_LINE_BYTES} bytes")
-        yield lines
+    with convert_network_errors():
+        while data := response.raw.read1(READ_SIZE_BYTES):
+            lines, _, incomplete_line = (incomplete_line + data).rpartition(b"\n")
+            if len(incomplete_line) > MAX_LINE_BYTES:
+                raise ProviderError(f"Chat stream line exceeds {MAX_LINE_BYTES} bytes")
+            # Not splitlines(): JSON strings may hold U+2028 unescaped.
+            yield lines.decode(errors="replace").split("\n")
+    yield [incomplete_line.decode(errors="replace")]
 
 
 class _StreamParser:
@@ -91,7 +92,7 @@ class _StreamParser:
         self.is_done = False
         self.error: ProviderError | None = None
 
-    def parse_lines(self, lines: list[bytes]) -> str:
+    def parse_lines(self, lines: list[str]) -> str:
         """Return the text in `lines` up to the first error, which is stored in `error`."""
         parts: list[str] = []
         try:
@@ -108,11 +109,11 @@ class _StreamParser:
             self.error = ProviderError(f"Chat answer exceeds {MAX_ANSWER_LENGTH} characters")
         return text
 
-    def _parse_event(self, data: bytes) -> str:
-        if data == b"[DONE]":
+    def _parse_event(self, data: str) -> str:
+        if data == "[DONE]":
             self.is_done = True
             return ""
-        event = json.loads(data.decode())
+        event, _ = _decoder.raw_decode(data)
         if event.get("error"):
             error_class = ProviderRefusalError if is_refusal(event) else ProviderError
             raise error_class("Chat stream reported an error")

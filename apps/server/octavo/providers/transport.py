@@ -1,14 +1,7 @@
-"""A requests adapter with two additions that relaying a stream needs.
+"""A requests adapter whose requests another thread can abort, even before the response headers."""
 
-- `read1` returns everything that has arrived. The standard method returns one HTTP chunk, which is
-  one token, and cannot tell its caller whether the next call would block.
-- Another thread can abort a request, also while it still waits for the response headers.
-"""
-
-import http.client
 import socket
 import threading
-import time
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 from contextvars import ContextVar
@@ -17,11 +10,8 @@ from typing import Any
 from requests.adapters import HTTPAdapter
 from urllib3 import HTTPConnectionPool, HTTPResponse, HTTPSConnectionPool
 from urllib3.connection import HTTPConnection, HTTPSConnection
-from urllib3.util.wait import wait_for_read
 
-CHUNK_TERMINATOR = b"\r\n"
-# Bounds one read if data never pauses, or if a server sends a terminator with the next chunk.
-MAX_COALESCING_SECONDS = 0.05
+from octavo.providers.coalescing import CoalescingResponse
 
 _active_signal: ContextVar["AbortSignal | None"] = ContextVar("abort_signal", default=None)
 # Guards `abort_signal` on every connection, so that a late abort cannot reach the next request.
@@ -68,35 +58,8 @@ class AbortSignal:
             self.abort()
 
 
-class _CoalescingResponse(http.client.HTTPResponse):
-    def __init__(self, sock: socket.socket, *args: Any, **kwargs: Any) -> None:
-        super().__init__(sock, *args, **kwargs)
-        self._socket = sock
-
-    def read1(self, n: int = -1) -> bytes:
-        data = part = super().read1(n)
-        deadline = time.monotonic() + MAX_COALESCING_SECONDS
-        # A connection failure must not discard `data`; the next call reports it.
-        with suppress(http.client.HTTPException, OSError):
-            while (
-                part and len(data) < n and time.monotonic() < deadline and self._has_unread_data()
-            ):
-                part = super().read1(n - len(data))
-                data += part
-        return data
-
-    def _has_unread_data(self) -> bool:
-        if self.isclosed():
-            return False
-        # The terminator of the last chunk is still unread, so peek() does not wait for a new chunk.
-        if self.chunked and len(self.fp.peek()) > len(CHUNK_TERMINATOR):
-            return True
-        # TLS delivers one record per read, so more can be waiting on the socket.
-        return wait_for_read(self._socket, timeout=0)
-
-
 class _Connection(HTTPConnection):
-    response_class = _CoalescingResponse
+    response_class = CoalescingResponse
     abort_signal: AbortSignal | None = None
 
     def request(self, *args: Any, **kwargs: Any) -> None:

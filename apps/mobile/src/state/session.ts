@@ -31,7 +31,10 @@ export function restoreSession(): AppThunk<Promise<void>> {
 
 function clearAccountData(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
-    await Promise.all([services.keyValueStorage.clear(), services.files.clear()]);
+    const { files, keyValueStorage, screenRecorder } = services;
+    // Rejects on an iOS build without the app group, which cannot have recorded anything.
+    await Promise.allSettled([screenRecorder.stop().then(screenRecorder.discardClip)]);
+    await Promise.all([keyValueStorage.clear(), files.clear()]);
     await dispatch(savePreferences());
   };
 }

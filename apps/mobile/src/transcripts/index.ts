@@ -1,6 +1,7 @@
 export { MAX_AUDIO_SEC } from './capture/audioSource';
 export { DeviceRecordings } from './capture/DeviceRecordings';
 export { RecentTranscripts } from './capture/RecentTranscripts';
+export { RecordingRecovery } from './capture/RecordingRecovery';
 export { RecordingStage } from './capture/RecordingStage';
 export { SourceReview } from './capture/SourceReview';
 export { StartStage } from './capture/StartStage';

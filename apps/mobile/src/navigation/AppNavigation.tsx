@@ -15,6 +15,7 @@ import {
   useAppDispatch,
   useAppSelector,
 } from '../state';
+import { RecordingRecovery } from '../transcripts';
 import { RootNavigator } from './RootNavigator';
 import type { RootStackParamList } from './types';
 
@@ -50,6 +51,7 @@ export function AppNavigation() {
       <RootNavigator />
       {isSignedIn && <JobMonitor />}
       {isSignedIn && <RecorderMonitor />}
+      {isSignedIn && <RecordingRecovery />}
     </NavigationContainer>
   );
 }

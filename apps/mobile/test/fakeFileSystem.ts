@@ -4,11 +4,13 @@ export const DocumentDirectoryPath = '/app/files';
 export const ExternalCachesDirectoryPath = '/external/cache';
 export const TemporaryDirectoryPath = '/app/tmp';
 
+export const appendFile = jest.fn();
 export const downloadFile = jest.fn();
 export const exists = jest.fn();
 export const getFSInfo = jest.fn();
 export const mkdir = jest.fn();
 export const moveFile = jest.fn();
+export const read = jest.fn();
 export const readDir = jest.fn();
 export const stat = jest.fn();
 export const unlink = jest.fn();

@@ -112,6 +112,7 @@ function createFakeAudioRecording() {
     pause: async () => {},
     resume: async () => {},
     stop: async () => ({ file, durationSec: 10 }),
+    discard: async () => {},
   });
 }
 
@@ -129,6 +130,7 @@ function createDefaultServices() {
     }),
     audioRecorder: mockMethods<Services['audioRecorder']>({
       start: async () => createFakeAudioRecording(),
+      recoverRecordings: async () => [],
     }),
     billing: mockMethods(createFakeBilling(() => 'success', 0)),
     clipboard: mockMethods<Services['clipboard']>({ copyText: () => {} }),

@@ -21,6 +21,14 @@ export const audioRecorder: AudioRecorderService = {
       );
     let progressTimer = startProgressTimer();
 
+    async function closeRecording() {
+      clearInterval(progressTimer);
+      unsubscribe();
+      const blob = await recording.stop();
+      microphone.close();
+      return blob;
+    }
+
     return {
       async pause() {
         clearInterval(progressTimer);
@@ -31,16 +39,16 @@ export const audioRecorder: AudioRecorderService = {
         progressTimer = startProgressTimer();
       },
       async stop() {
-        clearInterval(progressTimer);
-        unsubscribe();
-        const blob = await recording.stop();
-        microphone.close();
+        const blob = await closeRecording();
         if (blob.size === 0) return null;
         return {
           file: createDeviceFile(blob, 'recording.m4a'),
           durationSec: recording.getDurationSec(),
         };
       },
+      discard: async () => void (await closeRecording()),
     };
   },
+  // MediaRecorder keeps its data in memory, so nothing outlives the page.
+  recoverRecordings: async () => [],
 };

@@ -54,7 +54,7 @@ export function createRecordingController(
       },
       getOptions().notification
     );
-    if (ownStartId !== startId) return void startedRecording?.stop();
+    if (ownStartId !== startId) return void startedRecording?.discard();
     recording = startedRecording;
     if (!recording) releaseFocus();
     updateState({ status: recording ? 'recording' : 'failed' });
@@ -73,25 +73,25 @@ export function createRecordingController(
     void recording?.resume();
   }
 
-  /** Resolves to undefined when no recording was open, and to null when it captured nothing. */
-  async function closeRecording() {
+  /** Resets the state, and returns the recording that was open. */
+  function detachRecording() {
     const openRecording = recording;
     startId++;
     recording = null;
     releaseFocus();
     updateState(INITIAL_STATE);
-    return openRecording?.stop();
+    return openRecording;
   }
 
   async function stop() {
-    const recorded = await closeRecording();
+    const recorded = await detachRecording()?.stop();
     if (recorded) getOptions().onFinish(recorded);
     else if (recorded === null) updateState({ status: 'failed' });
   }
 
   return {
     start,
-    actions: { pause, resume, stop, discard: async () => void (await closeRecording()) },
+    actions: { pause, resume, stop, discard: async () => detachRecording()?.discard() },
     getState: () => state,
     subscribe: changes.subscribe,
   };

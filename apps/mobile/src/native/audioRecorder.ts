@@ -21,16 +21,21 @@ export interface RecordingListener {
 }
 
 export interface RecordedAudio {
-  /** In the cache directory; `files.storeFile` keeps it. */
+  /** `files.storeFile` keeps it. */
   file: DeviceFile;
   durationSec: number;
+}
+
+export interface RecoveredAudio extends RecordedAudio {
+  createdAt: string;
 }
 
 export interface AudioRecording {
   pause(): Promise<void>;
   resume(): Promise<void>;
-  /** Resolves to null when nothing was captured. */
+  /** Resolves to null when no file could be made. */
   stop(): Promise<RecordedAudio | null>;
+  discard(): Promise<void>;
 }
 
 export interface AudioRecorderService {
@@ -42,4 +47,9 @@ export interface AudioRecorderService {
     listener: RecordingListener,
     notification?: RecordingNotification
   ): Promise<AudioRecording | null>;
+  /**
+   * Returns each recording with a `notification` that was neither stored nor discarded, as after
+   * the process was killed. An entry is null when no file could be made of it.
+   */
+  recoverRecordings(): Promise<(RecoveredAudio | null)[]>;
 }

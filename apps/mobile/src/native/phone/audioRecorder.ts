@@ -1,88 +1,103 @@
-import { createSound, type AudioSet } from 'react-native-nitro-sound';
+import { CachesDirectoryPath } from '@dr.pogodin/react-native-fs';
+import { v4 as createUuid } from 'uuid';
 
 import type { AudioRecorderService, AudioRecording, RecordingListener } from '../audioRecorder';
-import { createCachePath, describeFile, toFileUri } from './fileSystem';
-import { inspectMedia } from './inspectMedia';
+import { createDirectory, STORAGE_DIRECTORY } from './fileSystem';
 import { startMicrophoneService } from './microphoneService';
+import { createOperationQueue } from './operationQueue';
+import {
+  assembleRecording,
+  deleteRecordingFiles,
+  getSegmentPath,
+  listRecordings,
+} from './recordingFiles';
+import { startSegment } from './recordingSegment';
 
-const FILE_DESCRIPTION = { name: 'recording.m4a', mimeType: 'audio/mp4' };
-// Mono AAC at 64 kbit/s: an hour takes 29 MB, well inside the upload limit.
-const AUDIO_SETTINGS: AudioSet = { AudioQuality: 'low' };
-const PROGRESS_INTERVAL_SEC = 0.1;
-const SILENCE_DECIBELS = -60;
-const STALL_CHECK_INTERVAL_MS = 500;
-// Checks are counted, not timed, so that a busy JavaScript thread is not taken for a stall.
-const MAX_STALLED_CHECK_COUNT = 4;
+const UNFINISHED_DIRECTORY = `${STORAGE_DIRECTORY}/unfinished`;
 
-function convertToLevel(decibels = SILENCE_DECIBELS): number {
-  return Math.min(1, Math.max(0, 1 - decibels / SILENCE_DECIBELS));
-}
+const openDirectories = new Set<string>();
 
+/**
+ * Starts a new segment on every resume. The library's own resume is not used, because after an
+ * interruption iOS restarts the file and erases what it held.
+ */
 async function openRecording(
+  directory: string,
   listener: RecordingListener,
   onClose: () => void
 ): Promise<AudioRecording> {
-  const recorder = createSound();
-  const path = await createCachePath(FILE_DESCRIPTION.name);
-  let isPaused = false;
-  let stalledCheckCount = 0;
+  const enqueueOperation = createOperationQueue();
+  let stopSegment: (() => Promise<void>) | null = null;
+  let segmentCount = 0;
+  let durationSec = 0;
 
-  recorder.setSubscriptionDuration(PROGRESS_INTERVAL_SEC);
-  await recorder.startRecorder(path, AUDIO_SETTINGS, true);
-  recorder.addRecordBackListener(({ currentPosition, currentMetering }) => {
-    stalledCheckCount = 0;
-    listener.onProgress({
-      durationSec: currentPosition / 1000,
-      level: convertToLevel(currentMetering),
+  async function openSegment() {
+    const offsetSec = durationSec;
+    stopSegment ??= await startSegment(getSegmentPath(directory, segmentCount++), {
+      onProgress(progress) {
+        durationSec = offsetSec + progress.durationSec;
+        listener.onProgress({ ...progress, durationSec });
+      },
+      onInterruption() {
+        void enqueueOperation(closeSegment);
+        listener.onInterruption();
+      },
     });
-  });
-
-  async function pause() {
-    isPaused = true;
-    // Rejects when an interruption has already paused the native recorder.
-    await recorder.pauseRecorder().catch(() => {});
   }
 
-  // The library has no interruption event: during a call its progress events just stop.
-  const stallTimer = setInterval(() => {
-    if (isPaused || ++stalledCheckCount < MAX_STALLED_CHECK_COUNT) return;
-    void pause();
-    listener.onInterruption();
-  }, STALL_CHECK_INTERVAL_MS);
+  async function closeSegment() {
+    await stopSegment?.();
+    stopSegment = null;
+  }
 
+  function closeRecording<Result>(handleFiles: (directory: string) => Promise<Result>) {
+    return enqueueOperation(() => closeSegment().then(() => handleFiles(directory)))
+      .catch(() => null)
+      .finally(onClose);
+  }
+
+  await createDirectory(directory);
+  await openSegment();
   return {
-    pause,
-    async resume() {
-      isPaused = false;
-      stalledCheckCount = 0;
-      // A failure to resume is reported by the stall check.
-      await recorder.resumeRecorder().catch(() => {});
-    },
-    async stop() {
-      clearInterval(stallTimer);
-      recorder.removeRecordBackListener();
-      // Android rejects when it captured nothing; inspecting the file decides either way.
-      await recorder.stopRecorder().catch(() => {});
-      onClose();
-      const uri = toFileUri(path);
-      const info = await inspectMedia(uri);
-      return (
-        info && { file: await describeFile(uri, FILE_DESCRIPTION), durationSec: info.durationSec }
-      );
-    },
+    pause: () => enqueueOperation(closeSegment),
+    resume: () => enqueueOperation(openSegment).catch(() => listener.onInterruption()),
+    stop: () => closeRecording(assembleRecording),
+    discard: async () => void (await closeRecording(deleteRecordingFiles)),
   };
 }
 
 export const audioRecorder: AudioRecorderService = {
   async start(listener, notification) {
+    const directory = `${notification ? UNFINISHED_DIRECTORY : CachesDirectoryPath}/${createUuid()}`;
     let stopService = () => {};
+    function releaseRecording() {
+      stopService();
+      openDirectories.delete(directory);
+    }
+
+    openDirectories.add(directory);
     try {
+      // The joined file is a sibling of `directory`, and must be excluded from backups too.
+      await createDirectory(UNFINISHED_DIRECTORY);
       if (notification)
         stopService = await startMicrophoneService(notification, listener.onStopRequest);
-      return await openRecording(listener, stopService);
+      return await openRecording(directory, listener, releaseRecording);
     } catch {
-      stopService();
+      releaseRecording();
+      await deleteRecordingFiles(directory);
       return null;
     }
+  },
+
+  async recoverRecordings() {
+    const recordings = [...(await listRecordings(UNFINISHED_DIRECTORY))];
+    return Promise.all(
+      recordings
+        .filter(([directory]) => !openDirectories.has(directory))
+        .map(async ([directory, modifiedAt]) => {
+          const recorded = await assembleRecording(directory).catch(() => null);
+          return recorded && { ...recorded, createdAt: modifiedAt.toISOString() };
+        })
+    );
   },
 };

@@ -1,5 +1,6 @@
 import {
   CachesDirectoryPath,
+  DocumentDirectoryPath,
   exists,
   getFSInfo,
   mkdir,
@@ -10,6 +11,9 @@ import { v4 as createUuid } from 'uuid';
 
 import type { DeviceFile, FileDescription } from '../files';
 import type { Failed, StorageFull } from '../results';
+
+// On Android, res/xml/share_download_paths.xml makes this directory shareable.
+export const STORAGE_DIRECTORY = `${DocumentDirectoryPath}/stored`;
 
 const FILE_SCHEME = 'file://';
 // A write that fails with less than this to spare is reported as a full disk.
@@ -30,6 +34,10 @@ export function toFilePath(uri: string): string {
 export function sanitizeFileName(name: string): string {
   const codePoints = [...name.replace(/[/\\:*?"<>|\p{Cc}]/gu, '_')];
   return codePoints.slice(-MAX_FILE_NAME_CODE_POINTS).join('').replace(/^\.+/, '_');
+}
+
+export function createDirectory(path: string): Promise<void> {
+  return mkdir(path, { NSURLIsExcludedFromBackupKey: true });
 }
 
 /** Returns a path that ends in `name`, because share targets show the last path segment. */

@@ -8,14 +8,13 @@ import { classifyDialogError } from './errors';
 import {
   classifyWriteFailure,
   createCachePath,
+  createDirectory,
   deletePath,
   describeFile,
+  STORAGE_DIRECTORY,
   toFilePath,
   toFileUri,
 } from './fileSystem';
-
-// On Android, res/xml/share_download_paths.xml makes this directory shareable.
-const STORAGE_DIRECTORY = `${fileSystem.DocumentDirectoryPath}/stored`;
 
 async function writeCacheFile(
   description: FileDescription,
@@ -40,9 +39,7 @@ export const files: FileService = {
   async storeFile({ uri, ...metadata }, path) {
     const destination = `${STORAGE_DIRECTORY}/${path}`;
     try {
-      await fileSystem.mkdir(destination.slice(0, destination.lastIndexOf('/')), {
-        NSURLIsExcludedFromBackupKey: true,
-      });
+      await createDirectory(destination.slice(0, destination.lastIndexOf('/')));
       await fileSystem.moveFile(toFilePath(uri), destination);
       return { status: 'written', file: { ...metadata, path } };
     } catch {

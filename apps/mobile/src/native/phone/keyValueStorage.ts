@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
 import type { StringStorage } from '../storage';
+import { createOperationQueue } from './operationQueue';
 
 // Android reads a row through a 2 MB CursorWindow, and a code unit takes up to 3 bytes in it.
 // iOS has no such limit, and there only the write of a single key is atomic.
@@ -26,14 +27,8 @@ async function listChunkKeys(key: string): Promise<string[]> {
   return Array.from({ length: chunkCount }, (_, index) => `${key}#${index}`);
 }
 
-let lastOperation: Promise<unknown> = Promise.resolve();
-
-/** Runs operations one at a time, since each of them makes several native calls. */
-function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-  const result = lastOperation.then(operation, operation);
-  lastOperation = result;
-  return result;
-}
+// Each operation makes several native calls, which must not interleave.
+const enqueueOperation = createOperationQueue();
 
 export const keyValueStorage: StringStorage = {
   getItem: key =>

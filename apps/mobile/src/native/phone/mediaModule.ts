@@ -5,9 +5,12 @@ export interface MediaInfo {
   hasAudio: boolean;
 }
 
-/** Implemented in modules/octavo-media. All but `inspectMedia` exist on iOS only. */
+/** Implemented in modules/octavo-media. */
 interface MediaModule {
   inspectMedia(uri: string): Promise<MediaInfo>;
+  /** Android only. */
+  isCallActive(): boolean;
+  /** iOS only, as are the methods below. */
   addToPhotos(uri: string, isVideo: boolean): Promise<void>;
   isScreenCaptured(): Promise<boolean>;
   stopBroadcast(): void;

@@ -27,6 +27,7 @@ export interface ScreenRecorderService {
   releaseConsent(): void;
   /** The outcome arrives as an event. */
   start(options: CaptureOptions): void;
+  /** Resolves when the capture has ended. */
   stop(): Promise<void>;
   /** Also true for a capture that an earlier launch of the app started. */
   isCapturing(): Promise<boolean>;

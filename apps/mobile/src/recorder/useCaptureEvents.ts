@@ -25,8 +25,9 @@ export function useCaptureEvents(): void {
       unsubscribe();
       // Android also unmounts the app when its task is removed, and then the capture continues.
       if (selectToken(store.getState())) return;
+      // After an expired session, `recoverCapture` saves the clip at the next sign-in.
+      void screenRecorder.stop();
       screenRecorder.releaseConsent();
-      void screenRecorder.stop().then(screenRecorder.discardClip);
     };
   }, [dispatch, screenRecorder, store]);
 

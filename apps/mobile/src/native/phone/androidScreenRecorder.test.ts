@@ -60,8 +60,11 @@ it('reports an encoder error', async () => {
   expect(events).toEqual(['failed']);
 });
 
-it('finds the newest clip on disk, even without a thumbnail', async () => {
-  fileSystem.readDir.mockResolvedValue([{ path: '/sd card/2.mp4' }, { path: '/sd card/1.mp4' }]);
+it('finds the clip on disk and ignores its incomplete copy', async () => {
+  fileSystem.readDir.mockResolvedValue([
+    { path: '/sd card/2_optimized.mp4' },
+    { path: '/sd card/2.mp4' },
+  ]);
   jest.mocked(mediaModule.inspectMedia).mockResolvedValue({ durationSec: 9, hasAudio: true });
 
   expect(await createAndroidScreenRecorder().getClip()).toMatchObject({

@@ -68,12 +68,9 @@ export function createAndroidScreenRecorder(): ScreenRecorderService {
     subscribe: events.subscribe,
     async getClip() {
       const entries = await readDir(OUTPUT_DIRECTORY).catch(() => []);
-      // File names end in a timestamp.
-      const newestPath = entries
-        .map(entry => entry.path)
-        .sort()
-        .at(-1);
-      return newestPath ? readScreenClip(toFileUri(newestPath)) : null;
+      // The clip sorts before `<name>_optimized.mp4`, a copy that a killed process leaves incomplete.
+      const [clipPath] = entries.map(entry => entry.path).sort();
+      return clipPath ? readScreenClip(toFileUri(clipPath)) : null;
     },
     discardClip: () => deletePath(OUTPUT_DIRECTORY),
   };

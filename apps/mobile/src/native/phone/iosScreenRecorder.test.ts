@@ -11,7 +11,9 @@ jest.mock('react-native-nitro-screen-recorder', () => ({
   retrieveLastGlobalRecording: jest.fn(),
   startGlobalRecording: jest.fn(),
 }));
-jest.mock('./mediaModule', () => ({ mediaModule: { isScreenCaptured: jest.fn() } }));
+jest.mock('./mediaModule', () => ({
+  mediaModule: { isScreenCaptured: jest.fn(), stopBroadcast: jest.fn() },
+}));
 jest.mock('./screenClip', () => ({ readScreenClip: async (uri: string) => ({ file: { uri } }) }));
 jest.useFakeTimers();
 
@@ -80,4 +82,19 @@ it('waits for the extension to finalize the clip', async () => {
   await jest.runAllTimersAsync();
 
   expect(await clip).toEqual({ file: { uri: 'file:///clip.mp4' } });
+});
+
+it('resolves stop only when the broadcast has ended', async () => {
+  const { recorder } = createRecorder();
+  recorder.start(OPTIONS);
+  await changeCaptureState(true);
+  const onStopped = jest.fn();
+
+  void recorder.stop().then(onStopped);
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(onStopped).not.toHaveBeenCalled();
+
+  await changeCaptureState(false);
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(onStopped).toHaveBeenCalled();
 });

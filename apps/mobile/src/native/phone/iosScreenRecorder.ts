@@ -10,9 +10,18 @@ import { readScreenClip } from './screenClip';
 
 // The system's three-second countdown continues after its sheet is closed.
 const START_TIMEOUT_MS = 4000;
-// The broadcast extension finalizes the MP4 after the system has reported the end of the capture.
-const CLIP_POLL_INTERVAL_MS = 250;
-const MAX_CLIP_POLL_COUNT = 20;
+const POLL_INTERVAL_MS = 250;
+const MAX_POLL_COUNT = 20;
+
+/** Resolves to the first truthy result of `readValue`, or to null after five seconds. */
+async function pollValue<Value>(readValue: () => Promise<Value>): Promise<Value | null> {
+  for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount++) {
+    const value = await readValue();
+    if (value) return value;
+    await new Promise(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
+  }
+  return null;
+}
 
 export function createIosScreenRecorder(): ScreenRecorderService {
   const events = createEmitter<CaptureEvent>();
@@ -63,20 +72,21 @@ export function createIosScreenRecorder(): ScreenRecorderService {
         onRecordingError: () => enterPhase('idle', 'failed'),
       });
     },
-    // The library's own stop does nothing for a broadcast that an earlier launch started.
-    stop: async () => mediaModule.stopBroadcast(),
+    async stop() {
+      // The library's own stop does nothing for a broadcast that an earlier launch started.
+      mediaModule.stopBroadcast();
+      if (phase === 'capturing')
+        await pollValue(async () => !(await mediaModule.isScreenCaptured()));
+    },
     async isCapturing() {
       phase = (await mediaModule.isScreenCaptured()) ? 'capturing' : 'idle';
       return phase === 'capturing';
     },
     subscribe: events.subscribe,
     async getClip() {
-      for (let pollCount = 0; pollCount < MAX_CLIP_POLL_COUNT; pollCount++) {
-        const file = recorder.retrieveLastGlobalRecording();
-        if (file) return readScreenClip(file.path);
-        await new Promise(resolve => setTimeout(resolve, CLIP_POLL_INTERVAL_MS));
-      }
-      return null;
+      // After a stop from the system, the extension finalizes the MP4 once the capture has ended.
+      const file = await pollValue(async () => recorder.retrieveLastGlobalRecording());
+      return file ? readScreenClip(file.path) : null;
     },
     async discardClip() {
       recorder.clearCache();

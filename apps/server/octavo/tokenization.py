@@ -25,7 +25,8 @@ _OPTIONAL_MARK = regex.compile(
     r"[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7\u0610-\u061a\u0640\u064b-\u065f\u0670"
     r"\p{Variation_Selector}\p{Cf}]"
 )
-_NON_ASCII_RUN = re.compile(r"[^\x00-\x7f][^a-zA-Z]*")
+# ASCII needs only `lower`, and folding leaves the common Han characters unchanged.
+_FOLDABLE_RUN = re.compile(r"[^\x00-\x7f\u4e00-\u9fff][^a-zA-Z\u4e00-\u9fff]*")
 # Variants that have no Unicode decomposition.
 _CHARACTER_VARIANTS = str.maketrans("øłđıħىیکة‘’‚“”„", "oldihييكه'''\"\"\"")
 
@@ -42,7 +43,7 @@ def fold_character(character: str) -> str:
 
 def fold_text(text: str) -> str:
     """Return `text` without case and accents: `fold_character` applied to its NFC form."""
-    return _NON_ASCII_RUN.sub(_fold_run, unicodedata.normalize("NFC", text)).lower()
+    return _FOLDABLE_RUN.sub(_fold_run, unicodedata.normalize("NFC", text)).lower()
 
 
 def _fold_run(run: re.Match[str]) -> str:

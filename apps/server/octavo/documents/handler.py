@@ -6,11 +6,12 @@ from octavo.database import db
 from octavo.documents.files import delete_files, download_pdf
 from octavo.documents.models import Document, DocumentStatus
 from octavo.documents.parser import extract_page_texts
+from octavo.documents.pdf.limits import MAX_TEXT_LENGTH
 from octavo.errors import ApiError, ErrorCode
 from octavo.jobs.handlers import JobContext, JobHandler, JobResult
 from octavo.jobs.models import Job, JobStatus, JobType
 from octavo.quota.models import QuotaType
-from octavo.retrieval.chunking import chunk_pages
+from octavo.retrieval.chunking import chunk_pages, measure_text_size
 from octavo.retrieval.indexing import build_index, store_index
 from octavo.retrieval.sources import Source, SourceKind
 from octavo.revisions import EntityType, find_owned_row, get_owned_row, record_tombstone
@@ -50,6 +51,8 @@ class DocumentHandler(JobHandler):
         page_texts = extract_page_texts(path)
         if not any(character.isalnum() for text in page_texts for character in text):
             raise ApiError(ErrorCode.PDF_NO_TEXT)
+        if sum(map(measure_text_size, page_texts)) > MAX_TEXT_LENGTH:
+            raise ApiError(ErrorCode.PDF_TOO_MANY_PAGES)
         context.report_progress(_PROGRESS_AFTER_EXTRACTION)
         index = build_index(source, chunk_pages(page_texts))
 

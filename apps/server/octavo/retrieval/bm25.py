@@ -1,8 +1,9 @@
 """BM25 weights. They are computed when a source is indexed, so ranking only adds them up."""
 
-import math
+import struct
 from collections import Counter, defaultdict
 from collections.abc import Iterable, Sequence
+from io import BytesIO
 
 import numpy as np
 
@@ -15,28 +16,37 @@ _REPEATED_LOCATION_FACTOR = 0.5
 _CANDIDATE_COUNT = 50
 
 _POSTING_TYPE = np.dtype([("position", "<u4"), ("location", "<u4"), ("weight", "<f4")])
+_POSTING_ENTRY = struct.Struct("<IIf")
 
 
-def build_postings(
-    chunk_terms: Sequence[Sequence[str]], locations: Sequence[int]
-) -> dict[str, bytes]:
-    """Map each term to the packed position, location and weight of each chunk that contains it."""
-    chunk_count = len(chunk_terms)
-    average_length = max(1.0, sum(map(len, chunk_terms)) / max(1, chunk_count))
-    entries_by_term: defaultdict[str, list[tuple[int, int, float]]] = defaultdict(list)
-    for position, (terms, location) in enumerate(zip(chunk_terms, locations, strict=True)):
-        length_ratio = len(terms) / average_length
-        damping = _TERM_SATURATION * (1 + _LENGTH_NORMALIZATION * (length_ratio - 1))
+def build_postings(chunks: Iterable[tuple[int, Sequence[str]]]) -> dict[str, bytes]:
+    """Map each term to the packed position, location and weight of each chunk that contains it.
+
+    `chunks` yields the location and the terms of each chunk. Entries are packed at once, with the
+    term's count in place of its weight, because a long source has millions of them.
+    """
+    entries_by_term: defaultdict[str, bytearray] = defaultdict(bytearray)
+    lengths = []
+    for position, (location, terms) in enumerate(chunks):
+        lengths.append(len(terms))
         for term, count in Counter(terms).items():
-            weight = count * (_TERM_SATURATION + 1) / (count + damping)
-            entries_by_term[term].append((position, location, weight))
+            entries_by_term[term] += _POSTING_ENTRY.pack(position, location, count)
+    if not entries_by_term:
+        return {}
 
-    postings = {}
-    for term, entries in entries_by_term.items():
-        posting = np.array(entries, dtype=_POSTING_TYPE)
-        posting["weight"] *= math.log(1 + (chunk_count - len(entries) + 0.5) / (len(entries) + 0.5))
-        postings[term] = posting.tobytes()
-    return postings
+    entries = np.frombuffer(bytearray().join(entries_by_term.values()), dtype=_POSTING_TYPE)
+    chunk_counts = (
+        np.array([len(packed) for packed in entries_by_term.values()]) // entries.itemsize
+    )
+    rarities = np.log1p((len(lengths) - chunk_counts + 0.5) / (chunk_counts + 0.5))
+    length_ratios = np.array(lengths) / np.mean(lengths)
+    dampings = _TERM_SATURATION * (1 + _LENGTH_NORMALIZATION * (length_ratios - 1))
+    counts = entries["weight"]
+    frequencies = counts * (_TERM_SATURATION + 1) / (counts + dampings[entries["position"]])
+    entries["weight"] = frequencies * np.repeat(rarities, chunk_counts)
+
+    packed_entries = BytesIO(entries.tobytes())
+    return {term: packed_entries.read(len(packed)) for term, packed in entries_by_term.items()}
 
 
 def rank_positions(postings: Iterable[bytes], limit: int) -> list[int]:

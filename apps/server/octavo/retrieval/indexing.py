@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import chain
 
-from sqlalchemy import ColumnElement, and_, delete, select, text
+from sqlalchemy import ColumnElement, TextClause, and_, delete, select, text
 
 from octavo.database import db
 from octavo.errors import ApiError, ErrorCode
@@ -16,15 +16,19 @@ from octavo.retrieval.terms import TermAnalyzer, detect_language, split_words
 from octavo.search_terms import build_search_terms
 
 _LANGUAGE_SAMPLE_CHUNK_COUNT = 50
+_PASSAGE_BATCH_SIZE = 500
+_POSTING_BATCH_SIZE = 20_000
+
+_Columns = dict[str, Sequence[object]]
 
 # One array for each column: a book has over 10,000 rows, and this is faster than a VALUES list.
 _INSERT_PASSAGES = text("""
     INSERT INTO passages (index_id, position, location, text, segment_starts, search_terms)
-    SELECT :index_id, number - 1, location, text, segment_starts::jsonb, search_terms::tsvector
+    SELECT :index_id, position, location, text, segment_starts::jsonb, search_terms::tsvector
     FROM unnest(
-        CAST(:locations AS integer[]), CAST(:texts AS text[]),
+        CAST(:positions AS integer[]), CAST(:locations AS integer[]), CAST(:texts AS text[]),
         CAST(:segment_starts AS text[]), CAST(:search_terms AS text[])
-    ) WITH ORDINALITY AS chunks (location, text, segment_starts, search_terms, number)
+    ) AS chunks (position, location, text, segment_starts, search_terms)
 """)
 _INSERT_POSTINGS = text("""
     INSERT INTO postings (index_id, term, weights)
@@ -46,8 +50,9 @@ def build_index(source: Source, chunks: Sequence[Chunk]) -> BuiltIndex:
     sample = chunks[:: max(1, len(chunks) // _LANGUAGE_SAMPLE_CHUNK_COUNT)]
     language = detect_language(chain.from_iterable(split_words(chunk.text) for chunk in sample))
     analyzer = TermAnalyzer(language)
-    chunk_terms = [analyzer.get_index_terms(split_words(chunk.text)) for chunk in chunks]
-    postings = build_postings(chunk_terms, [chunk.location for chunk in chunks])
+    postings = build_postings(
+        (chunk.location, analyzer.get_index_terms(split_words(chunk.text))) for chunk in chunks
+    )
     scope_id = build_search_scope(source.user_id, source.kind)
     search_terms = [build_search_terms(scope_id, chunk.text) for chunk in chunks]
     return BuiltIndex(source, language, chunks, search_terms, postings)
@@ -65,15 +70,27 @@ def store_index(index: BuiltIndex) -> None:
     )
     db.session.add(row)
     db.session.flush()
-    passage_columns = {
+    passage_columns: _Columns = {
+        "positions": list(range(len(index.chunks))),
         "locations": [chunk.location for chunk in index.chunks],
         "texts": [chunk.text for chunk in index.chunks],
         "segment_starts": [json.dumps(chunk.segment_starts) for chunk in index.chunks],
         "search_terms": index.search_terms,
     }
-    db.session.execute(_INSERT_PASSAGES, {"index_id": row.id, **passage_columns})
-    posting_columns = {"terms": list(index.postings), "weights": list(index.postings.values())}
-    db.session.execute(_INSERT_POSTINGS, {"index_id": row.id, **posting_columns})
+    _insert_batches(_INSERT_PASSAGES, row.id, passage_columns, _PASSAGE_BATCH_SIZE)
+    posting_columns: _Columns = {
+        "terms": list(index.postings),
+        "weights": list(index.postings.values()),
+    }
+    _insert_batches(_INSERT_POSTINGS, row.id, posting_columns, _POSTING_BATCH_SIZE)
+
+
+def _insert_batches(
+    statement: TextClause, index_id: int, columns: _Columns, batch_size: int
+) -> None:
+    for start in range(0, max(map(len, columns.values())), batch_size):
+        batch = {name: values[start : start + batch_size] for name, values in columns.items()}
+        db.session.execute(statement, {"index_id": index_id, **batch})
 
 
 def delete_index(source: Source) -> None:

@@ -35,9 +35,14 @@ _MINUTE_WORD = _build_alternatives(
 _MINUTE = regex.compile(rf"\b{_MINUTE_WORD}\s*(\d{{1,3}})\b|(?<!\d)(\d{{1,3}})\.?\s*{_MINUTE_WORD}")
 
 
+def _normalize_question(question: str) -> str:
+    # The patterns would backtrack over a long run of whitespace.
+    return " ".join(fold_text(question).split())
+
+
 def find_page_references(question: str) -> list[int]:
     pages: list[int] = []
-    for reference in _PAGE_REFERENCE.finditer(fold_text(question)):
+    for reference in _PAGE_REFERENCE.finditer(_normalize_question(question)):
         for number_range in reference.captures("range"):
             numbers = [int(number) for number in regex.findall(r"\d+", number_range)]
             pages += range(numbers[0], max(numbers) + 1)[:MAX_REFERENCE_COUNT]
@@ -46,7 +51,7 @@ def find_page_references(question: str) -> list[int]:
 
 def find_time_references(question: str) -> list[int]:
     """Return the times that `question` names, in seconds."""
-    folded_question = fold_text(question)
+    folded_question = _normalize_question(question)
     seconds = [
         int(hours or 0) * 3600 + int(minutes) * 60 + int(seconds)
         for hours, minutes, seconds in _CLOCK_TIME.findall(folded_question)

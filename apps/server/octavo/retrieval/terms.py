@@ -4,7 +4,7 @@ import json
 import unicodedata
 from collections import Counter
 from collections.abc import Iterable
-from functools import cache
+from functools import lru_cache
 from itertools import chain
 from pathlib import Path
 
@@ -15,6 +15,7 @@ from octavo.tokenization import fold_text, is_bigram_run, is_word, tokenize
 
 # Also serves languages without a stemmer, whose Latin-script words are mostly English.
 DEFAULT_LANGUAGE = "english"
+_CACHED_WORD_COUNT = 50_000
 
 # Function and question words, by Snowball algorithm name.
 _STOP_WORDS: dict[str, frozenset[str]] = {
@@ -56,7 +57,7 @@ class TermAnalyzer:
     def __init__(self, language: str) -> None:
         self._stemmer = Stemmer(language)
         self._stop_words = frozenset(map(fold_text, _STOP_WORDS[language]))
-        self._get_word_terms = cache(self._analyze_indexed_word)
+        self._get_word_terms = lru_cache(_CACHED_WORD_COUNT)(self._analyze_indexed_word)
 
     def get_index_terms(self, words: Iterable[str]) -> list[str]:
         return list(chain.from_iterable(map(self._get_word_terms, words)))

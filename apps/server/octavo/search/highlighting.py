@@ -3,7 +3,7 @@
 import re
 import unicodedata
 from bisect import bisect_left, bisect_right
-from itertools import accumulate
+from itertools import accumulate, islice
 
 from octavo.search.schemas import TextRange
 from octavo.tokenization import fold_character, fold_text, is_word, tokenize
@@ -19,15 +19,16 @@ class Highlighter:
         parts = sorted(fold_text(query).split(), key=len, reverse=True)
         self._pattern = re.compile("|".join(_build_part_pattern(part) for part in parts))
 
-    def find_spans(self, text: str) -> list[tuple[int, int]]:
+    def find_spans(self, text: str, limit: int | None = None) -> list[tuple[int, int]]:
         """Return the code point ranges of the matches in `text`, which must be in NFC form."""
         folded_text = fold_text(text)
-        spans = [
+        all_spans = (
             match.span()
             for match in self._pattern.finditer(folded_text)
             if match[0] and not _is_inside_word(folded_text, match.start())
-        ]
-        if text.isascii() or not spans:
+        )
+        spans = list(islice(all_spans, limit))
+        if not spans or folded_text == text.lower():
             return spans
         # Folding changes lengths: "ß" becomes "ss", and an Arabic vowel mark disappears.
         folded_ends = list(accumulate(map(len, map(fold_character, text))))
@@ -46,7 +47,7 @@ class Highlighter:
         ]
 
     def find_first_offset(self, text: str) -> int:
-        return next((start for start, _ in self.find_spans(text)), 0)
+        return next((start for start, _ in self.find_spans(text, limit=1)), 0)
 
     def build_snippet(self, text: str) -> str:
         """Return one line of `text` that starts shortly before the first match."""

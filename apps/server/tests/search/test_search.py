@@ -1,11 +1,13 @@
 import uuid
+from datetime import UTC, datetime, timedelta
 
 import pytest
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
+from octavo.chat.models import Message, MessageRole, MessageStatus
 from octavo.media.models import MediaItem, MediaType
-from octavo.search import matching
+from octavo.search.queries import RECENT_MESSAGE_COUNT, RESULT_LIMIT
 from octavo.search_terms import build_search_terms
 from tests.support.assertions import assert_field_error
 from tests.support.documents import insert_document, insert_transcript
@@ -142,13 +144,29 @@ def test_snippet_of_a_long_text_shows_the_match(account):
     assert search(account, "puffins")[0]["snippet"].startswith("…Some words. Some words. Puffins")
 
 
-def test_common_term_returns_the_newest_matches(account, insert_song, monkeypatch):
-    monkeypatch.setattr(matching, "MAX_SORTED_MATCH_COUNT", 3)
-    monkeypatch.setattr(matching, "RESULT_LIMIT", 2)
-    for number in range(5):
-        insert_song(f"Ballad {number}")
+@pytest.mark.parametrize("newer_message_count", [0, RECENT_MESSAGE_COUNT])
+def test_newest_matching_messages_are_returned(account, session, newer_message_count):
+    conversation_id = send_message(account, "Hello")["conversationId"]
+    matching_texts = [f"Puffin {number}" for number in range(RESULT_LIMIT + 5)]
+    session.add_all(
+        Message(
+            user_id=account.id,
+            revision=1,
+            conversation_id=conversation_id,
+            position=position,
+            role=MessageRole.USER,
+            status=MessageStatus.DONE,
+            content=text,
+            search_terms=build_search_terms(account.id, text),
+            created_at=datetime(2030, 1, 1, tzinfo=UTC) + timedelta(seconds=position),
+        )
+        for position, text in enumerate(matching_texts + ["Other"] * newer_message_count)
+    )
+    session.commit()
 
-    assert [item["title"] for item in search(account, "ballad")] == ["Ballad 4", "Ballad 3"]
+    snippets = [item["snippet"] for item in search(account, "puffin")]
+
+    assert snippets == matching_texts[::-1][:RESULT_LIMIT]
 
 
 def test_long_document_does_not_displace_another(account):

@@ -10,13 +10,19 @@ export interface InputProps extends TextInputProps {
 
 /** A themed text input without a frame. The frame around it shows the focus. */
 export function Input({ style, ...props }: InputProps) {
-  const { colors, colorScheme } = useTheme();
+  const { colors, colorScheme, isRtl } = useTheme();
   return (
     <TextInput
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.accent}
       keyboardAppearance={colorScheme}
-      style={[styles.input, props.multiline && styles.multiline, { color: colors.text }, style]}
+      style={[
+        styles.input,
+        props.multiline && styles.multiline,
+        isRtl && styles.rightToLeft,
+        { color: colors.text },
+        style,
+      ]}
       {...props}
     />
   );
@@ -32,5 +38,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  // Unlike `Text`, an input does not take its alignment from the layout direction.
+  rightToLeft: { textAlign: 'right' },
   multiline: { lineHeight: typography.body.lineHeight, textAlignVertical: 'top' },
 });

@@ -12,6 +12,8 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   subtitle?: string;
   /** Limits the title and the subtitle, for rows that show users' text. */
   numberOfLines?: number;
+  /** Overrides `numberOfLines` for the subtitle. */
+  subtitleLineCount?: number;
   icon?: IconComponent;
   /** Shown in place of `icon`: an avatar, a tinted icon or a thumbnail. */
   leading?: ReactNode;
@@ -29,6 +31,7 @@ export function ListRow({
   title,
   subtitle,
   numberOfLines,
+  subtitleLineCount = numberOfLines,
   icon,
   leading,
   value,
@@ -52,7 +55,7 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" color="textMuted" numberOfLines={numberOfLines}>
+          <Text variant="secondary" color="textMuted" numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         ) : null}

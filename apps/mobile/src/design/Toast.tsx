@@ -91,7 +91,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
                 { backgroundColor: colors.surfaceRaised, borderColor: colors.track },
               ]}
             >
-              <Text variant="secondary" font="semibold" numberOfLines={4} style={styles.message}>
+              <Text variant="secondary" font="semibold" style={styles.message}>
                 {toast.message}
               </Text>
               {toast.action && (
@@ -117,11 +117,14 @@ const styles = StyleSheet.create({
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
     paddingHorizontal: spacing.lg,
     borderWidth: 1,
     borderRadius: radii.control,
     boxShadow: '0 6px 20px #00000033',
   },
-  message: { flex: 1, marginVertical: 14 },
+  // The action moves below a message that would be narrower than the basis.
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 170, marginVertical: 14 },
 });

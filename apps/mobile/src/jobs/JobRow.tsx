@@ -48,6 +48,7 @@ export function JobRow({ job, onPress }: JobRowProps) {
         title={job.title}
         subtitle={status}
         numberOfLines={1}
+        subtitleLineCount={3}
         leading={<JobPicture job={job} />}
         hasChevron={!action}
         trailing={action}

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildErrorResponse, buildMediaItem, createTestStore, renderScreen } from '../../test';
+import { recordingAdded } from '../state';
 import { MediaViewerScreen } from './MediaViewerScreen';
 
 const FRESH_URL = 'https://files.octavo.test/fresh';
@@ -130,4 +131,29 @@ test('Use as character avatar opens the editor with the image', async () => {
       params: { avatarMediaId: 'media-1' },
     })
   );
+});
+
+test.each([
+  [true, 1],
+  [false, 0],
+])('a recording with hasAudio %s has %i Transcribe actions', async (hasAudio, expectedCount) => {
+  const testStore = createTestStore();
+  const file = { path: 'recordings/1.mp4', name: '1.mp4', mimeType: 'video/mp4', sizeBytes: 2048 };
+  testStore.store.dispatch(
+    recordingAdded({
+      id: 'recording-1',
+      type: 'recording',
+      createdAt: '2027-01-05T09:12:00Z',
+      durationSec: 10,
+      hasAudio,
+      isInGallery: true,
+      file,
+      thumbnail: null,
+    })
+  );
+
+  renderScreen(MediaViewerScreen, { testStore, params: { mediaId: 'recording-1' } });
+  await act(async () => {});
+
+  expect(screen.queryAllByText('Transcribe')).toHaveLength(expectedCount);
 });

@@ -45,5 +45,5 @@ export function TilePicture({ entry }: { entry: ItemEntry }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 4, padding: 10 },
+  card: { gap: 2, padding: 8 },
 });

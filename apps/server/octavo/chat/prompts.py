@@ -55,6 +55,7 @@ def _plan_grounding(conversation: Conversation, context: list[Message]) -> Groun
         previous_questions=[
             message.content for message in earlier_messages if message.role == MessageRole.USER
         ],
+        previous_citations=earlier_messages[-1].citations if earlier_messages else [],
         intent=question.intent,
     )
 

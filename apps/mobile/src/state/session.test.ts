@@ -103,6 +103,18 @@ test('after a 401 the same account gets its stored data back', async () => {
   expect(services.files.clear).not.toHaveBeenCalled();
 });
 
+test('a 401 for a deleted account clears the device', async () => {
+  const { store, server, services } = createTestStore();
+  server.respond('GET /sync', buildErrorResponse(401, 'unauthorized', { isAccountDeleted: true }));
+  const isCleared = new Promise(resolve =>
+    services.files.clear.mockImplementation(async () => resolve(true))
+  );
+
+  await store.dispatch(syncNow());
+
+  expect(await isCleared).toBe(true);
+});
+
 test('after a 401 another account gets none of the stored data', async () => {
   const { store, services } = await createExpiredSession();
 

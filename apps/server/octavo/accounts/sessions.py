@@ -17,17 +17,29 @@ def _require_not_suspended(user: User) -> None:
         raise ApiError(ErrorCode.ACCOUNT_SUSPENDED)
 
 
+def _require_not_deleted(user_id: uuid.UUID) -> None:
+    """Tell the other devices of a deleted account, so that they clear their cached data."""
+    user = db.session.get(User, user_id)
+    if user is None or user.deletion_requested_at is not None:
+        raise ApiError(ErrorCode.UNAUTHORIZED, details={"isAccountDeleted": True})
+
+
 def create_session_token(user: User) -> str:
     """Add a session to the open transaction and return its token."""
     _require_not_suspended(user)
     session = AuthSession(id=uuid.uuid4(), user_id=user.id)
     db.session.add(session)
-    return sign_token(_TOKEN_PURPOSE, {"jti": str(session.id)})
+    return sign_token(_TOKEN_PURPOSE, {"jti": str(session.id), "sub": str(user.id)})
 
 
 def find_session(token: str) -> AuthSession | None:
     claims = read_token(_TOKEN_PURPOSE, token)
-    return find_active_session(uuid.UUID(claims["jti"])) if claims else None
+    if not claims:
+        return None
+    session = find_active_session(uuid.UUID(claims["jti"]))
+    if session is None:
+        _require_not_deleted(uuid.UUID(claims["sub"]))
+    return session
 
 
 def find_active_session(session_id: uuid.UUID) -> AuthSession | None:

@@ -117,3 +117,11 @@ def test_file_written_after_the_purge_is_deleted_by_the_sweep(account, storage, 
     run_sweep(tasks)
 
     assert list_stored_keys(storage) == []
+
+
+def test_token_of_deleted_account_reports_the_deletion(account, tasks):
+    delete_account(account, tasks)
+
+    response = account.client.get("/sync")
+
+    assert (response.status_code, response.json["details"]) == (401, {"isAccountDeleted": True})

@@ -1,7 +1,11 @@
 import type { AspectRatio } from '../api';
 
-export const IMAGE_ASPECT_RATIOS = ['1:1', '3:4', '4:3', '9:16', '16:9'] as const;
-export const VIDEO_ASPECT_RATIOS = ['16:9', '9:16'] as const;
+export const ASPECT_RATIOS = {
+  image: ['1:1', '3:4', '4:3', '9:16', '16:9'],
+  video: ['16:9', '9:16'],
+} as const;
+
+export type VisualTool = keyof typeof ASPECT_RATIOS;
 
 /** Returns width divided by height. */
 export function parseAspectRatio(aspectRatio: AspectRatio): number {

@@ -12,12 +12,11 @@ import {
   type GenerationTool,
 } from '../../state';
 import { GenerateBar } from './GenerateBar';
-import { ImageFields } from './ImageFields';
 import { MusicFields } from './MusicFields';
 import { useGenerate } from './useGenerate';
 import { hasPrefill, usePrefill } from './usePrefill';
 import { useSourceUploads } from './useSourceUploads';
-import { VideoFields } from './VideoFields';
+import { VisualFields } from './VisualFields';
 
 const TOOLS: GenerationTool[] = ['image', 'video', 'music'];
 
@@ -49,13 +48,15 @@ export function CreateForm({ params }: { params: CreateParams | undefined }) {
         value={tool}
         onChange={value => dispatch(generationToolSelected(value))}
       />
-      {tool === 'image' && (
-        <ImageFields isPromptRequired={generation.isAttempted} upload={uploads.image} />
+      {tool === 'music' ? (
+        <MusicFields isPromptRequired={generation.isAttempted} />
+      ) : (
+        <VisualFields
+          tool={tool}
+          isPromptRequired={generation.isAttempted}
+          upload={uploads[tool]}
+        />
       )}
-      {tool === 'video' && (
-        <VideoFields isPromptRequired={generation.isAttempted} upload={uploads.video} />
-      )}
-      {tool === 'music' && <MusicFields isPromptRequired={generation.isAttempted} />}
     </FormScrollView>
   );
 }

@@ -16,12 +16,7 @@ import {
   type GenerationTool,
   type SourceImage,
 } from '../../state';
-import {
-  findClosestAspectRatio,
-  IMAGE_ASPECT_RATIOS,
-  parseAspectRatio,
-  VIDEO_ASPECT_RATIOS,
-} from '../aspectRatios';
+import { ASPECT_RATIOS, findClosestAspectRatio, parseAspectRatio } from '../aspectRatios';
 import { MAX_PROMPT_CODE_POINTS } from './draftRules';
 import { STYLE_PRESETS } from './stylePresets';
 
@@ -36,7 +31,7 @@ function buildDraft(tool: GenerationTool, params: CreateParams): DraftChanges {
   const source: SourceImage | null = params.sourceMediaId
     ? { type: 'media', mediaId: params.sourceMediaId }
     : null;
-  const aspectRatio = IMAGE_ASPECT_RATIOS.find(option => option === params.aspectRatio) ?? '1:1';
+  const aspectRatio = ASPECT_RATIOS.image.find(option => option === params.aspectRatio) ?? '1:1';
   switch (tool) {
     case 'image': {
       const style = STYLE_PRESETS.find(preset => preset.style === params.style)?.style ?? null;
@@ -47,7 +42,7 @@ function buildDraft(tool: GenerationTool, params: CreateParams): DraftChanges {
         video: {
           prompt,
           source,
-          aspectRatio: findClosestAspectRatio(VIDEO_ASPECT_RATIOS, parseAspectRatio(aspectRatio)),
+          aspectRatio: findClosestAspectRatio(ASPECT_RATIOS.video, parseAspectRatio(aspectRatio)),
         },
       };
     case 'music':

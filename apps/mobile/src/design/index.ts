@@ -1,6 +1,7 @@
 export { ActionSheet, type SheetAction } from './ActionSheet';
 export { Artwork, artworkPalettes, type ArtworkPaletteName } from './Artwork';
 export { Avatar } from './Avatar';
+export { BackButton } from './BackButton';
 export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { BottomBar } from './BottomBar';

@@ -6,6 +6,7 @@ export * from './PermissionNotice';
 export * from './PhotoImage';
 export * from './PhotoTile';
 export * from './PhotoUploadNotice';
+export * from './SyncedListPlaceholder';
 export * from './useAudioPlayback';
 export * from './useAudioRecording';
 export * from './useAwaitedJob';

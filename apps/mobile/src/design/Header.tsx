@@ -1,9 +1,7 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from './IconButton';
+import { BackButton } from './BackButton';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { spacing } from './tokens';
@@ -31,7 +29,6 @@ export function Header({
   hasBorder,
   children,
 }: HeaderProps) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const largeVariant = leading ? 'heading' : 'title';
   const identity = (
@@ -62,16 +59,7 @@ export function Header({
         hasBorder && { borderBottomWidth: 1, borderColor: colors.border },
       ]}
     >
-      {onBack && (
-        <IconButton
-          testID="header-back"
-          icon={ChevronLeft}
-          iconSize={26}
-          isDirectional
-          label={t('common.back')}
-          onPress={onBack}
-        />
-      )}
+      {onBack && <BackButton onPress={onBack} />}
       {onTitlePress ? (
         <Touchable testID="header-title" style={styles.identity} onPress={onTitlePress}>
           {identity}

@@ -9,6 +9,7 @@ jest.mock('react-native-iap', () => ({
     Pending: 'pending',
     UserCancelled: 'user-cancelled',
   },
+  deepLinkToSubscriptions: jest.fn(),
   fetchProducts: jest.fn(),
   finishTransaction: jest.fn(async () => {}),
   getAvailablePurchases: jest.fn(),
@@ -138,4 +139,13 @@ it('restores paid purchases only', async () => {
     status: 'restored',
     transactions: [TRANSACTION],
   });
+});
+
+it('names the owned subscription when it opens the Play Store', async () => {
+  store.getAvailablePurchases.mockResolvedValue([PURCHASE]);
+
+  expect(await createBilling().openSubscriptionManagement()).toBe('completed');
+  expect(store.deepLinkToSubscriptions.mock.lastCall[0].skuAndroid).toBe(
+    Platform.OS === 'android' ? PLAN_IDS.year : PLAN_IDS.month
+  );
 });

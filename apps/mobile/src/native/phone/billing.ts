@@ -1,7 +1,12 @@
 import { Platform } from 'react-native';
 import * as store from 'react-native-iap';
 
-import type { BillingService, PurchaseResult, StoreTransaction } from '../billing';
+import {
+  PLAN_IDS,
+  type BillingService,
+  type PurchaseResult,
+  type StoreTransaction,
+} from '../billing';
 import { createEmitter } from '../emitter';
 import { classifyDialogError, hasErrorCode } from './errors';
 import { buildPurchaseRequest, convertToPlan, fetchSubscriptions } from './storeProducts';
@@ -20,6 +25,15 @@ async function listUnfinishedPurchases(): Promise<store.Purchase[]> {
   return purchases.filter(
     purchase => !('isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid)
   );
+}
+
+async function openSubscriptionPage(): Promise<void> {
+  // Android requires a product ID, even for a user who subscribed in another store.
+  const [purchase] = Platform.OS === 'android' ? await store.getAvailablePurchases() : [];
+  await store.deepLinkToSubscriptions({
+    packageNameAndroid: ANDROID_PACKAGE_NAME,
+    skuAndroid: purchase?.productId ?? PLAN_IDS.month,
+  });
 }
 
 export function createBilling(): BillingService {
@@ -108,7 +122,7 @@ export function createBilling(): BillingService {
     subscribe: unrequestedTransactions.subscribe,
     openSubscriptionManagement: () =>
       connect()
-        .then(() => store.deepLinkToSubscriptions({ packageNameAndroid: ANDROID_PACKAGE_NAME }))
+        .then(openSubscriptionPage)
         .then(
           () => 'completed',
           () => 'failed'

@@ -37,9 +37,10 @@
     android:theme="@style/AppTheme"
     android:usesCleartextTraffic="false">
 
+    <!-- Recreating the activity remounts the app, which would end a voice recording. -->
     <activity
       android:name=".MainActivity"
-      android:configChanges="keyboard|keyboardHidden|orientation|screenSize|screenLayout|uiMode|smallestScreenSize|assetsPaths"
+      android:configChanges="keyboard|keyboardHidden|orientation|screenSize|screenLayout|uiMode|smallestScreenSize|assetsPaths|fontScale|locale|layoutDirection"
       android:exported="true"
       android:launchMode="singleTask"
       android:screenOrientation="portrait"

@@ -38,3 +38,31 @@ test('recorder', async ({ app, page, capture }) => {
   await page.getByTestId('tool-recorder').click();
   await capture('interrupted-microphone-denied');
 });
+
+test('recorder consent', async ({ app, page, capture }) => {
+  await app.signIn();
+  await page.getByTestId('tool-recorder').click();
+  // Leaves the browser's screen prompt unanswered.
+  await page.evaluate(() => {
+    Object.defineProperty(navigator, 'webdriver', { value: false });
+    navigator.mediaDevices.getDisplayMedia = () => new Promise(() => {});
+  });
+
+  await page.getByTestId('recorder-start').click();
+  await expect(page.getByTestId('recorder-consent')).toBeVisible();
+  await capture('consent');
+});
+
+test('recorder saving', async ({ app, page, capture }) => {
+  await app.signIn();
+  await page.getByTestId('tool-recorder').click();
+  await recordScreen(page);
+  // The simulated file system never finishes reading the clip.
+  await page.evaluate(() => {
+    Response.prototype.blob = () => new Promise(() => {});
+  });
+
+  await page.getByTestId('recorder-stop').click();
+  await expect(page.getByTestId('recorder-saving')).toBeVisible();
+  await capture('saving');
+});

@@ -83,12 +83,17 @@ class GroundingPlan:
 
 
 def plan_grounding(
-    source: Source, *, question: str, previous_questions: Sequence[str], intent: Intent | None
+    source: Source,
+    *,
+    question: str,
+    previous_questions: Sequence[str],
+    intent: Intent | None,
+    previous_citations: Sequence[int] = (),
 ) -> GroundingPlan:
     """Read the material for one answer. An `intent` selects all of the source."""
     index = get_index(source)
     if intent is None:
-        chunks = rank_chunks(index, question, previous_questions)
+        chunks = rank_chunks(index, question, previous_questions, previous_citations)
         return GroundingPlan(index.id, source.kind, question, None, [chunks])
     sections = split_sections(list(read_chunks(index).values()))
     is_sampled = sum(map(len, sections)) < index.passage_count

@@ -27,10 +27,13 @@ class _Query:
     referenced_positions: list[int]
 
     @property
+    def term_count(self) -> int:
+        # Single characters are option labels, or repeat the bigrams of a script without spaces.
+        return sum(len(term) > 1 for term in self.postings)
+
+    @property
     def is_self_contained(self) -> bool:
-        # Single characters repeat the bigrams of a script without spaces.
-        term_count = sum(len(term) > 1 for term in self.postings)
-        return bool(self.referenced_positions) or term_count > _MAX_FOLLOW_UP_TERM_COUNT
+        return bool(self.referenced_positions) or self.term_count > _MAX_FOLLOW_UP_TERM_COUNT
 
     def merge(self, other: "_Query") -> "_Query":
         positions = self.referenced_positions + other.referenced_positions
@@ -41,7 +44,10 @@ class _Query:
 
 
 def rank_chunks(
-    index: SourceIndex, question: str, previous_questions: Sequence[str] = ()
+    index: SourceIndex,
+    question: str,
+    previous_questions: Sequence[str] = (),
+    previous_citations: Sequence[int] = (),
 ) -> list[Chunk]:
     """Return the best chunks for `question`, best first. `previous_questions` is oldest first.
 
@@ -59,6 +65,11 @@ def rank_chunks(
         if previous_query.postings and not query.postings:
             break
 
+    if contextual_query.term_count == 0:
+        # "1B, 2A" after a quiz refers to what the last answer cited.
+        cited_positions = _find_positions(index, previous_citations[:TOP_CHUNK_COUNT])
+        query = contextual_query = contextual_query.merge(_Query({}, cited_positions))
+
     alternating = chain.from_iterable(zip_longest(query.rank(), contextual_query.rank()))
     candidates = [position for position in alternating if position is not None]
     candidates += [slot * index.passage_count // TOP_CHUNK_COUNT for slot in range(TOP_CHUNK_COUNT)]
@@ -75,20 +86,23 @@ def _build_query(index: SourceIndex, analyzer: TermAnalyzer, question: str) -> _
         )
     )
     postings = {row.term: row.weights for row in rows}
-    return _Query(postings, _find_referenced_positions(index, question))
+    is_document = index.kind is SourceKind.DOCUMENT
+    locations = find_page_references(question) if is_document else find_time_references(question)
+    return _Query(postings, _find_positions(index, locations))
 
 
-def _find_referenced_positions(index: SourceIndex, question: str) -> list[int]:
+def _find_positions(index: SourceIndex, locations: Sequence[int]) -> list[int]:
+    """Return the chunks of the given pages, or the chunks that contain the given seconds."""
     positions = select(Passage.position).where(Passage.index_id == index.id)
     if index.kind is SourceKind.DOCUMENT:
         queries = [
             positions.where(Passage.location == page).order_by(Passage.position)
-            for page in find_page_references(question)
+            for page in locations
         ]
     else:
         queries = [
             positions.where(Passage.location <= second).order_by(Passage.position.desc()).limit(1)
-            for second in find_time_references(question)
+            for second in locations
         ]
     # One chunk of each page first, so that a long page does not displace the next one.
     rounds = zip_longest(*(db.session.scalars(query).all() for query in queries))

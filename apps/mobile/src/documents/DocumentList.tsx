@@ -3,13 +3,11 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState, ErrorState, SkeletonRows, spacing } from '../design';
-import { useErrorMessage } from '../i18n';
+import { EmptyState, spacing } from '../design';
+import { SyncedListPlaceholder } from '../device';
 import {
   selectDocuments,
   selectDocumentUploads,
-  selectHasSynced,
-  selectSyncErrorCode,
   syncNow,
   useAppDispatch,
   useAppSelector,
@@ -28,36 +26,25 @@ const selectListItems = createSelector(
   ]
 );
 
-function ListPlaceholder({ onRetry }: { onRetry: () => void }) {
-  const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
-  const hasSynced = useAppSelector(selectHasSynced);
-  const errorCode = useAppSelector(selectSyncErrorCode);
-  if (hasSynced) {
-    return (
-      <EmptyState
-        testID="documents-empty"
-        tools={['chat', 'pdf', 'transcribe']}
-        message={t('documents.empty')}
-        detail={t('chat.sourceHint.document')}
-      />
-    );
-  }
-  if (errorCode) return <ErrorState message={getErrorMessage(errorCode)} onRetry={onRetry} />;
-  return (
-    <View style={styles.placeholder}>
-      <SkeletonRows />
-    </View>
-  );
-}
-
 /** `onRetry` receives the ID of the job that a retry starts. */
 export function DocumentList({ onRetry }: { onRetry: (jobId: string) => void }) {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const items = useAppSelector(selectListItems);
   const { run, isPending } = useAsyncAction();
   const refresh = () => run(() => dispatch(syncNow()));
-  if (items.length === 0) return <ListPlaceholder onRetry={refresh} />;
+  if (items.length === 0) {
+    return (
+      <SyncedListPlaceholder>
+        <EmptyState
+          testID="documents-empty"
+          tools={['chat', 'pdf', 'transcribe']}
+          message={t('documents.empty')}
+          detail={t('chat.sourceHint.document')}
+        />
+      </SyncedListPlaceholder>
+    );
+  }
   return (
     <FlashList
       data={items}
@@ -81,5 +68,4 @@ export function DocumentList({ onRetry }: { onRetry: (jobId: string) => void }) 
 
 const styles = StyleSheet.create({
   item: { paddingHorizontal: spacing.screen, paddingVertical: 5 },
-  placeholder: { flex: 1, paddingHorizontal: spacing.screen },
 });

@@ -1,9 +1,8 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, Screen, SearchField, spacing } from '../design';
+import { BackButton, Screen, SearchField, spacing } from '../design';
 import type { RootScreenProps } from '../navigation/types';
 import { MAX_QUERY_LENGTH, SearchResults } from '../search';
 
@@ -13,14 +12,7 @@ export function SearchScreen({ navigation }: RootScreenProps<'Search'>) {
   return (
     <Screen testID="search-screen">
       <View style={styles.header}>
-        <IconButton
-          testID="header-back"
-          icon={ChevronLeft}
-          iconSize={26}
-          isDirectional
-          label={t('common.back')}
-          onPress={navigation.goBack}
-        />
+        <BackButton onPress={navigation.goBack} />
         <View style={styles.field}>
           <SearchField
             testID="search-input"

@@ -3,6 +3,7 @@ import { Text as NativeText } from 'react-native';
 
 import type { TextRange } from '../api';
 import { applyOpacity, Text, useTheme, type TextProps } from '../design';
+import { detectTextDirection } from '../markdown';
 
 const HIGHLIGHT_OPACITY = 0.24;
 
@@ -12,9 +13,10 @@ interface HighlightedTextProps extends Omit<TextProps, 'children'> {
   ranges: TextRange[];
 }
 
-export function HighlightedText({ text, ranges, ...props }: HighlightedTextProps) {
+export function HighlightedText({ text, ranges, style, ...props }: HighlightedTextProps) {
   const { colors } = useTheme();
-  const style = {
+  const direction = detectTextDirection(text);
+  const highlightStyle = {
     color: colors.text,
     backgroundColor: applyOpacity(colors.accent, HIGHLIGHT_OPACITY),
   };
@@ -25,14 +27,14 @@ export function HighlightedText({ text, ranges, ...props }: HighlightedTextProps
     const start = Math.max(range.start, offset);
     parts.push(
       text.slice(offset, start),
-      <NativeText key={start} testID="search-highlight" style={style}>
+      <NativeText key={start} testID="search-highlight" style={highlightStyle}>
         {text.slice(start, range.end)}
       </NativeText>
     );
     offset = range.end;
   }
   return (
-    <Text {...props}>
+    <Text style={[direction && { direction, writingDirection: direction }, style]} {...props}>
       {parts}
       {text.slice(offset)}
     </Text>

@@ -72,8 +72,8 @@ class JobHandler(ABC):
         """Write related rows in the transaction that fails or cancels `job`."""
         return
 
-    def release_input(self, job: Job) -> None:
-        """Delete what the job read, once no retry can need it. May run repeatedly."""
+    def release_intermediates(self, job: Job) -> None:
+        """Delete intermediate data of a finished job that no retry needs. May run repeatedly."""
         return
 
     def release_resources(self, job: Job) -> None:

@@ -27,7 +27,7 @@ def release_job_resources(user_id: str, job_id: str) -> None:
     if not job.is_succeeded:
         handler.release_resources(job)
     if not job.has_transient_error:
-        handler.release_input(job)
+        handler.release_intermediates(job)
 
 
 @shared_task

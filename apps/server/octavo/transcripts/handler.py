@@ -59,7 +59,7 @@ class TranscriptionHandler(JobHandler):
         add_rows = prepare_transcript(source, context.title, chunks, transcription, playback_path)
         return JobResult(context.job_id, add_rows)
 
-    def release_input(self, job: Job) -> None:
+    def release_intermediates(self, job: Job) -> None:
         key = build_upload_key(job.user_id, job.input["upload_job_id"])
         get_services().storage.delete_object(key)
 

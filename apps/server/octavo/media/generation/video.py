@@ -59,7 +59,7 @@ class VideoHandler(GenerationHandler):
             item = build_video_item(context.user_id, context.job_id, video_input, path)
         return create_media_result(context, item)
 
-    def release_input(self, job: Job) -> None:
+    def release_intermediates(self, job: Job) -> None:
         if job.is_succeeded:
             _delete_render(job)
 

@@ -14,5 +14,7 @@ export function detectTextDirection(text: string): TextDirection | undefined {
 }
 
 export function detectBlockDirection(block: BlockNode): TextDirection | undefined {
-  return detectTextDirection(getBlockText(block, { isProseOnly: true }));
+  // A list is checked on every update while it streams, so only its first item is read.
+  const firstChild = block.type === 'list' ? block.items[0]?.children[0] : undefined;
+  return detectTextDirection(getBlockText(firstChild ?? block, { isProseOnly: true }));
 }

@@ -1,9 +1,10 @@
 import Copy from 'lucide-react-native/icons/copy';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text as NativeText, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Icon, radii, spacing, Text, Touchable, useTheme, type ColorName } from '../../design';
-import { getLanguageLabel, highlightCode, type SyntaxRole } from '../highlightCode';
+import { getLanguageLabel, highlightCode, type CodeSpan, type SyntaxRole } from '../highlightCode';
 import type { CodeBlockNode } from '../nodes';
 import { useCopyText } from './useCopyText';
 
@@ -14,6 +15,40 @@ const COLORS_BY_ROLE: Record<SyntaxRole, ColorName> = {
   number: 'pdf',
   string: 'transcribe',
 };
+
+const SPANS_PER_GROUP = 40;
+
+function groupSpans(spans: CodeSpan[]): CodeSpan[][] {
+  return Array.from({ length: Math.ceil(spans.length / SPANS_PER_GROUP) }, (_, index) =>
+    spans.slice(index * SPANS_PER_GROUP, (index + 1) * SPANS_PER_GROUP)
+  );
+}
+
+function areSpansEqual(first: CodeSpan[], second: CodeSpan[]): boolean {
+  return (
+    first.length === second.length &&
+    first.every(
+      ({ text, role }, index) => text === second[index]?.text && role === second[index].role
+    )
+  );
+}
+
+/** Compared by value, so that only the last group renders while the code streams. */
+const SpanGroup = memo(
+  function SpanGroup({ spans }: { spans: CodeSpan[] }) {
+    const { colors } = useTheme();
+    return spans.map(({ text, role }, index) =>
+      role ? (
+        <NativeText key={index} style={{ color: colors[COLORS_BY_ROLE[role]] }}>
+          {text}
+        </NativeText>
+      ) : (
+        text
+      )
+    );
+  },
+  (previous, next) => areSpansEqual(previous.spans, next.spans)
+);
 
 export function CodeBlock({ block }: { block: CodeBlockNode }) {
   const { t } = useTranslation();
@@ -44,15 +79,9 @@ export function CodeBlock({ block }: { block: CodeBlockNode }) {
       </View>
       <ScrollView horizontal focusable contentContainerStyle={styles.content}>
         <Text variant="code" style={styles.code}>
-          {highlightCode(block.code, block.language).map(({ text, role }, index) =>
-            role ? (
-              <NativeText key={index} style={{ color: colors[COLORS_BY_ROLE[role]] }}>
-                {text}
-              </NativeText>
-            ) : (
-              text
-            )
-          )}
+          {groupSpans(highlightCode(block.code, block.language)).map((spans, index) => (
+            <SpanGroup key={index} spans={spans} />
+          ))}
         </Text>
       </ScrollView>
     </View>

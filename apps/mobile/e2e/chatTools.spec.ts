@@ -52,7 +52,7 @@ test('a search result opens the thread at an old message', async ({ app, backend
   await page.getByTestId('home-search').click();
   await page.getByTestId('search-input').fill('quokka');
 
-  await page.getByTestId('search-result-message').first().click();
+  await page.getByTestId('search-result-conversation').first().click();
   await expect(page.getByTestId('target-turn').getByTestId('question')).toBeInViewport();
 
   await page.getByTestId('scroll-to-end').click();

@@ -1,9 +1,12 @@
-import type { MessagePage } from '../../src/api';
+import type { Page, Route } from '@playwright/test';
+
+import type { Message, MessagePage } from '../../src/api';
 import { test } from '../support';
 import {
   attachPhoto,
   getConversationRow,
   getDeleteButton,
+  listConversations,
   longPress,
   openConversation,
   sendMessage,
@@ -32,6 +35,21 @@ const MARKDOWN_SAMPLE = String.raw`# Heading
 مرحبا بكم في **أوكتافو**.
 
 - البند الأول`;
+
+const MESSAGES_URL = '**/conversations/*/messages*';
+
+/** Shows states that the stand-in's answers do not produce. */
+async function overrideLastAnswer(page: Page, overrides: Partial<Message>): Promise<void> {
+  await page.route(MESSAGES_URL, async route => {
+    const response = await route.fetch();
+    const messagePage: MessagePage = await response.json();
+    const [answer, ...olderItems] = messagePage.items;
+    await route.fulfill({
+      response,
+      json: { ...messagePage, items: [{ ...answer, ...overrides }, ...olderItems] },
+    });
+  });
+}
 
 test('Chat list', async ({ app, page, capture }) => {
   await app.signIn();
@@ -104,23 +122,20 @@ test('the composer', async ({ app, page, capture }) => {
   await capture('microphone-denied');
 });
 
-test('messages', async ({ app, page, capture }) => {
-  let releasePage = () => {};
-  const pageRelease = new Promise<void>(resolve => (releasePage = resolve));
-  await page.route('**/conversations/*/messages*', async route => {
-    await pageRelease;
-    const response = await route.fetch();
-    const { items, ...cursors }: MessagePage = await response.json();
-    const [answer, ...olderItems] = items;
-    await route.fulfill({
-      response,
-      json: { ...cursors, items: [{ ...answer, content: MARKDOWN_SAMPLE }, ...olderItems] },
-    });
-  });
+test('loading a thread', async ({ app, page, capture }) => {
+  const pendingRoute = new Promise<Route>(resolve => void page.route(MESSAGES_URL, resolve));
   await app.signIn({ isPro: true, isSeeded: true });
   await openConversation(page, 'Lisbon');
   await capture('loading');
-  releasePage();
+  await (await pendingRoute).fulfill({ status: 500 });
+  await page.getByTestId('error-state').waitFor();
+  await capture('load-error');
+});
+
+test('messages', async ({ app, page, capture }) => {
+  await overrideLastAnswer(page, { content: MARKDOWN_SAMPLE });
+  await app.signIn({ isPro: true, isSeeded: true });
+  await openConversation(page, 'Lisbon');
   await waitForAnswer(page);
   await capture('markdown');
   await page.getByTestId('answer-more').click();
@@ -153,4 +168,36 @@ test('a PDF and a transcript', async ({ app, page, capture }) => {
   await page.getByTestId('intent-key_points').click();
   await waitForAnswer(page);
   await capture('transcript');
+});
+
+test('a long summary', async ({ app, backend, page, capture }) => {
+  const account = await app.signIn({ isPro: true, isSeeded: true });
+  const conversation = (await listConversations(backend, account)).find(
+    ({ documentId }) => documentId
+  );
+  const events = [
+    {
+      type: 'start',
+      messageId: 'summary',
+      position: 3,
+      replacesId: null,
+      question: null,
+      conversation,
+    },
+    { type: 'progress', completedCount: 3, totalCount: 8 },
+  ];
+  const body = events.map(event => `data: ${JSON.stringify(event)}\n\n`).join('');
+  await page.route('**/messages/summary/stream*', route => route.fulfill({ body }));
+  await overrideLastAnswer(page, { id: 'summary', status: 'streaming', content: '' });
+  await openConversation(page, 'Urban Trees');
+  await page.getByTestId('summary-progress').waitFor();
+  await capture('summary-progress');
+});
+
+test('a sampled answer', async ({ app, page, capture }) => {
+  await overrideLastAnswer(page, { isSampled: true });
+  await app.signIn({ isPro: true, isSeeded: true });
+  await openConversation(page, 'Urban Trees');
+  await waitForAnswer(page);
+  await capture('sampled');
 });

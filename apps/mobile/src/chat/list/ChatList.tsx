@@ -5,41 +5,25 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  EmptyState,
-  ErrorState,
-  SearchField,
-  SectionLabel,
-  SkeletonRows,
-  spacing,
-} from '../../design';
-import { useErrorMessage } from '../../i18n';
-import {
-  selectHasSynced,
-  selectSyncErrorCode,
-  selectVisibleConversations,
-  syncNow,
-  useAppDispatch,
-  useAppSelector,
-} from '../../state';
+import { EmptyState, SearchField, SectionLabel, spacing } from '../../design';
+import { SyncedListPlaceholder } from '../../device';
+import { selectVisibleConversations, syncNow, useAppDispatch, useAppSelector } from '../../state';
 import { useSelection } from '../useSelection';
 import { ConversationMenu } from './ConversationMenu';
 import { filterConversations, groupConversations, type ChatListItem } from './groupConversations';
 import { SwipeableConversationRow } from './SwipeableConversationRow';
 import { useConversationDeletion } from './useConversationDeletion';
 
+const ILLUSTRATION_TOOLS = ['pdf', 'chat', 'characters'] as const;
+
 function ChatListPlaceholder() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
-  const getErrorMessage = useErrorMessage();
-  const hasSynced = useAppSelector(selectHasSynced);
-  const errorCode = useAppSelector(selectSyncErrorCode);
-  if (hasSynced) {
-    return (
+  return (
+    <SyncedListPlaceholder>
       <EmptyState
         testID="chat-list-empty"
-        tools={['pdf', 'chat', 'characters']}
+        tools={ILLUSTRATION_TOOLS}
         message={t('chatList.empty')}
         action={{
           label: t('chat.newChat'),
@@ -48,16 +32,7 @@ function ChatListPlaceholder() {
           onPress: () => navigation.navigate('Chat'),
         }}
       />
-    );
-  }
-  if (errorCode)
-    return (
-      <ErrorState message={getErrorMessage(errorCode)} onRetry={() => void dispatch(syncNow())} />
-    );
-  return (
-    <View style={styles.inset}>
-      <SkeletonRows />
-    </View>
+    </SyncedListPlaceholder>
   );
 }
 
@@ -113,7 +88,7 @@ export function ChatList() {
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
-          <EmptyState tools={['pdf', 'chat', 'characters']} message={t('chatList.noMatches')} />
+          <EmptyState tools={ILLUSTRATION_TOOLS} message={t('chatList.noMatches')} />
         }
         refreshing={isRefreshing}
         onRefresh={handleRefresh}

@@ -83,7 +83,7 @@ def claim_job(user_id: UUID, job_id: UUID) -> Job | None:
             return None
         if job.is_overdue:
             # A backlog that delays this task also delays the periodic check for timeouts.
-            abort_job(job, revision, ErrorCode.JOB_TIMEOUT)
+            abort_job(job, revision, ErrorCode.TIMEOUT)
             return None
         job.lease_id, job.lease_expires_at = uuid4(), now + LEASE_DURATION
         if job.status == JobStatus.QUEUED:

@@ -41,7 +41,7 @@ def _recover_job(user_id: UUID, job_id: UUID) -> None:
         if not job.is_active:
             return
         if job.is_overdue:
-            abort_job(job, revision, ErrorCode.JOB_TIMEOUT)
+            abort_job(job, revision, ErrorCode.TIMEOUT)
         elif job.lease_expires_at and job.lease_expires_at > now:
             return
         elif job.lease_id and job.provider_job_id is None:

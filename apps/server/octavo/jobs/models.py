@@ -35,7 +35,6 @@ class JobStatus(StrEnum):
 _TRANSIENT_ERRORS = {
     ErrorCode.INTERNAL_ERROR,
     ErrorCode.JOB_INTERRUPTED,
-    ErrorCode.JOB_TIMEOUT,
     ErrorCode.PROVIDER_ERROR,
     ErrorCode.SERVICE_UNAVAILABLE,
     ErrorCode.TIMEOUT,

@@ -80,7 +80,7 @@ def test_job_times_out_after_ten_minutes_with_one_refund(app, account, tasks):
         recover_jobs(app)
         tasks.run_queued()
 
-    assert get_outcome(account, job) == ("failed", "job_timeout")
+    assert get_outcome(account, job) == ("failed", "timeout")
     assert get_used_quota(account, "image") == 1
 
 
@@ -90,7 +90,7 @@ def test_job_that_waited_ten_minutes_in_the_queue_is_not_run(account, tasks, sta
     with advance_clock(minutes=10):
         tasks.run_queued()
 
-    assert get_outcome(account, job) == ("failed", "job_timeout")
+    assert get_outcome(account, job) == ("failed", "timeout")
     assert stand_in.list_requests("/images") == []
 
 

@@ -49,3 +49,12 @@ test('a job that had finished before the first sync shows no toast', () => {
 
   expect(screen.queryByTestId('toast')).toBeNull();
 });
+
+test('a long prompt is shortened in the toast', () => {
+  const { store } = renderScreen(JobMonitor, { data: { jobs: [buildJob()] } });
+  const job = { ...SUCCEEDED_JOB, title: '🪁'.repeat(1000) };
+
+  act(() => void store.dispatch(changesReceived({ jobs: [job] })));
+
+  expect(screen.getByText(`Ready: ${'🪁'.repeat(49)}…`)).toBeOnTheScreen();
+});

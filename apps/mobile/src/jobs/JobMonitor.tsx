@@ -6,8 +6,11 @@ import { useToast } from '../design';
 import { useErrorMessage } from '../i18n';
 import { useServices } from '../native';
 import { isJobActive, selectAwaitedJobIds, selectJobs, useAppSelector } from '../state';
+import { truncateText } from './truncateText';
 import { useJobPolling } from './useJobPolling';
 import { useOpenJob } from './useOpenJob';
+
+const MAX_TITLE_CODE_POINTS = 50;
 
 /** Polls active jobs and reports each outcome once. It never navigates by itself. */
 export function JobMonitor(): null {
@@ -29,9 +32,8 @@ export function JobMonitor(): null {
 
     for (const job of finishedJobs) {
       const hasFailed = job.status === 'failed';
-      const message = hasFailed
-        ? getErrorMessage(job.error)
-        : t('jobs.ready', { title: job.title });
+      const title = truncateText(job.title.replace(/\s+/g, ' '), MAX_TITLE_CODE_POINTS);
+      const message = hasFailed ? getErrorMessage(job.error) : t('jobs.ready', { title });
       haptics.trigger(hasFailed ? 'error' : 'success');
       if (awaitedJobIds.includes(job.id)) AccessibilityInfo.announceForAccessibility(message);
       else showToast({ message, action: { label: t('jobs.view'), onPress: () => openJob(job) } });

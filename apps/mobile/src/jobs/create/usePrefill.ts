@@ -17,6 +17,7 @@ import {
   type SourceImage,
 } from '../../state';
 import { ASPECT_RATIOS, findClosestAspectRatio, parseAspectRatio } from '../aspectRatios';
+import { truncateText } from '../truncateText';
 import { MAX_PROMPT_CODE_POINTS } from './draftRules';
 import { STYLE_PRESETS } from './stylePresets';
 
@@ -25,9 +26,7 @@ export function hasPrefill(params: CreateParams | undefined): boolean {
 }
 
 function buildDraft(tool: GenerationTool, params: CreateParams): DraftChanges {
-  const prompt = Array.from(params.prompt ?? '')
-    .slice(0, MAX_PROMPT_CODE_POINTS[tool])
-    .join('');
+  const prompt = truncateText(params.prompt ?? '', MAX_PROMPT_CODE_POINTS[tool]);
   const source: SourceImage | null = params.sourceMediaId
     ? { type: 'media', mediaId: params.sourceMediaId }
     : null;

@@ -43,7 +43,7 @@ def _run_parser(arguments: list[str], timeout_seconds: float) -> bytes:
         result = run_module(PARSER_MODULE, arguments, timeout_seconds)
     except subprocess.TimeoutExpired as error:
         message = f"the PDF parser exceeded timeout_seconds={timeout_seconds}"
-        raise ApiError(ErrorCode.JOB_TIMEOUT, message) from error
+        raise ApiError(ErrorCode.TIMEOUT, message) from error
     if result.returncode == ExitCode.PASSWORD_PROTECTED:
         raise ApiError(ErrorCode.PDF_PASSWORD_PROTECTED)
     if result.returncode == ExitCode.TOO_LONG:

@@ -106,7 +106,7 @@ test('ignores the response of a canceled upload', async () => {
 test('retries the job of a document that failed for a transient reason', async () => {
   const { server } = renderDocuments({
     data: {
-      documents: [{ ...DOCUMENT, status: 'failed', error: 'job_timeout' }],
+      documents: [{ ...DOCUMENT, status: 'failed', error: 'timeout' }],
       jobs: [{ ...JOB, status: 'failed', canRetry: true }],
     },
   });

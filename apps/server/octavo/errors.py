@@ -43,8 +43,6 @@ class ErrorCode(StrEnum):
     CAPABILITY_UNAVAILABLE = "capability_unavailable"
     SERVICE_UNAVAILABLE = "service_unavailable"
     TIMEOUT = "timeout"
-    JOB_TIMEOUT = "job_timeout"
-    JOB_INTERRUPTED = "job_interrupted"
     SOURCE_MISSING = "source_missing"
 
 

@@ -46,7 +46,7 @@ def _recover_job(user_id: UUID, job_id: UUID) -> None:
             return
         elif job.lease_id and job.provider_job_id is None:
             # The lost worker may have sent its request, and a second run would be billed again.
-            abort_job(job, revision, ErrorCode.JOB_INTERRUPTED)
+            abort_job(job, revision, ErrorCode.SERVICE_UNAVAILABLE)
         else:
             release_lease(job, timedelta())
     if job.is_active:

@@ -34,7 +34,6 @@ class JobStatus(StrEnum):
 # Any other error is caused by the input, and a retry would fail in the same way.
 _TRANSIENT_ERRORS = {
     ErrorCode.INTERNAL_ERROR,
-    ErrorCode.JOB_INTERRUPTED,
     ErrorCode.PROVIDER_ERROR,
     ErrorCode.SERVICE_UNAVAILABLE,
     ErrorCode.TIMEOUT,

@@ -51,7 +51,7 @@ def test_job_of_a_killed_worker_is_refunded(app, account):
     with advance_clock(seconds=35):
         recover_jobs(app)
 
-    assert get_outcome(account, job) == ("failed", "job_interrupted")
+    assert get_outcome(account, job) == ("failed", "service_unavailable")
     assert get_used_quota(account, "image") == 0
 
 

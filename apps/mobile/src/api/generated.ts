@@ -433,8 +433,6 @@ export type ErrorCode =
   | 'capability_unavailable'
   | 'service_unavailable'
   | 'timeout'
-  | 'job_timeout'
-  | 'job_interrupted'
   | 'source_missing';
 export type ErrorResponse = {
   code: ErrorCode;

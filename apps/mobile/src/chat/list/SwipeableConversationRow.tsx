@@ -26,7 +26,7 @@ export const SwipeableConversationRow = memo(function SwipeableConversationRow({
       testID="conversation-swipe"
       onDelete={() => onDelete(conversation)}
     >
-      {({ accessibilityActions = [], onAccessibilityAction }) => (
+      {({ accessibilityActions = [], onAccessibilityAction, ...pressProps }) => (
         <ConversationRow
           conversation={conversation}
           style={styles.row}
@@ -38,6 +38,7 @@ export const SwipeableConversationRow = memo(function SwipeableConversationRow({
             event.nativeEvent.actionName === 'menu' ? onLongPress() : onAccessibilityAction?.(event)
           }
           onLongPress={onLongPress}
+          {...pressProps}
         />
       )}
     </SwipeRow>

@@ -12,8 +12,8 @@ import { Touchable } from './Touchable';
 
 interface SwipeRowProps {
   onDelete: () => void;
-  /** Spread the argument on the row's pressable: it offers Delete to screen readers. */
-  children: (accessibilityProps: AccessibilityProps) => ReactNode;
+  /** Spread the argument last on the row's pressable. It also offers Delete to screen readers. */
+  children: (rowProps: AccessibilityProps & { onPress?: () => void }) => ReactNode;
   /** The revealed button gets `<testID>-delete`. */
   testID?: string;
 }
@@ -57,10 +57,11 @@ export function SwipeRow({ onDelete, children, testID = 'swipe-row' }: SwipeRowP
       onSwipeableOpenStartDrag={() => setIsSwiped(true)}
       onSwipeableClose={() => setIsSwiped(false)}
     >
-      <View style={[{ backgroundColor: colors.background }, isSwiped && styles.inert]}>
+      <View style={{ backgroundColor: colors.background }}>
         {children({
           accessibilityActions: [{ name: 'delete', label }],
           onAccessibilityAction: onDelete,
+          ...(isSwiped && { onPress: () => undefined }),
         })}
       </View>
     </Swipeable>
@@ -68,7 +69,6 @@ export function SwipeRow({ onDelete, children, testID = 'swipe-row' }: SwipeRowP
 }
 
 const styles = StyleSheet.create({
-  inert: { pointerEvents: 'none' },
   button: {
     minWidth: 80,
     alignItems: 'center',

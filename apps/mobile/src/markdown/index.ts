@@ -3,4 +3,4 @@ export { Markdown } from './components/Markdown';
 export { useCopyText } from './components/useCopyText';
 export type { Citation, CitationNode } from './nodes';
 export { convertToPlainText, createPreviewText } from './plainText';
-export { detectTextDirection } from './textDirection';
+export { detectTextDirection, getDirectionStyle } from './textDirection';

@@ -1,3 +1,5 @@
+import type { TextStyle } from 'react-native';
+
 import type { BlockNode } from './nodes';
 import { getBlockText } from './plainText';
 
@@ -11,6 +13,11 @@ export function detectTextDirection(text: string): TextDirection | undefined {
   const firstLetter = LETTER_PATTERN.exec(text)?.[0];
   if (firstLetter === undefined) return undefined;
   return RTL_LETTER_PATTERN.test(firstLetter) ? 'rtl' : 'ltr';
+}
+
+/** Aligns and orders a `Text` by `direction`. Without one, the interface's direction applies. */
+export function getDirectionStyle(direction: TextDirection | undefined): TextStyle | undefined {
+  return direction && { direction, writingDirection: direction };
 }
 
 export function detectBlockDirection(block: BlockNode): TextDirection | undefined {

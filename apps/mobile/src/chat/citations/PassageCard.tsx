@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { applyOpacity, Button, Card, Text, useTheme } from '../../design';
-import { detectTextDirection } from '../../markdown';
+import { detectTextDirection, getDirectionStyle } from '../../markdown';
 import { findExcerpt } from './findExcerpt';
 
 interface PassageCardProps {
@@ -17,8 +17,7 @@ export function PassageCard({ page, passage, claim, onOpenPage }: PassageCardPro
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { before, match, after } = findExcerpt(passage, claim);
-  const direction = detectTextDirection(passage);
-  const directionStyle = direction && { direction, writingDirection: direction };
+  const directionStyle = getDirectionStyle(detectTextDirection(passage));
   return (
     <Card
       testID="passage-card"

@@ -5,7 +5,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Button, joinDetails, radii, spacing, Text, useTheme } from '../../design';
 import { useErrorMessage } from '../../i18n';
-import { detectTextDirection } from '../../markdown';
+import { detectTextDirection, getDirectionStyle } from '../../markdown';
 import {
   selectIsOffline,
   sendMessage,
@@ -52,7 +52,6 @@ export const Question = memo(function Question({ message, onMenuRequest }: Quest
   const { colors } = useTheme();
   const { onLongPress, accessibilityProps } = useMenuTrigger(() => onMenuRequest(message));
   const { content, photoIds = [] } = message;
-  const direction = detectTextDirection(content);
   const fill = { backgroundColor: colors.surfaceRaised };
   return (
     <View style={styles.question}>
@@ -75,7 +74,7 @@ export const Question = memo(function Question({ message, onMenuRequest }: Quest
         onLongPress={onLongPress}
         {...accessibilityProps}
       >
-        <Text style={direction && { direction, writingDirection: direction }}>{content}</Text>
+        <Text style={getDirectionStyle(detectTextDirection(content))}>{content}</Text>
       </Pressable>
       {isUnsent(message) && message.errorCode !== null && <SendFailure message={message} />}
     </View>

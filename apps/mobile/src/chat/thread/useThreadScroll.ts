@@ -24,14 +24,15 @@ export function useThreadScroll(turns: Turn[]) {
   const activeTurnId = lastTurn && isTurnActive(lastTurn) ? lastTurn.id : null;
   if (activeTurnId !== null && activeTurnId !== anchoredTurnId) setAnchoredTurnId(activeTurnId);
 
+  const isMeasured = viewportHeight > 0;
   useEffect(() => {
-    if (activeTurnId === null) return;
+    if (activeTurnId === null || !isMeasured) return;
     const frame = requestAnimationFrame(() => {
       const index = listRef.current?.props.data?.findIndex(({ id }) => id === activeTurnId) ?? -1;
       void listRef.current?.scrollToIndex({ index, animated: isAnimated });
     });
     return () => cancelAnimationFrame(frame);
-  }, [activeTurnId, isAnimated]);
+  }, [activeTurnId, isAnimated, isMeasured]);
 
   function updateMetrics(update: Partial<typeof metrics>) {
     const { offset, contentHeight, viewportHeight: height } = Object.assign(metrics, update);

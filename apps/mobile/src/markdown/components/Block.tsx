@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing, useTheme } from '../../design';
 import type { BlockNode, ListItemNode } from '../nodes';
+import { detectBlockDirection, type TextDirection } from '../textDirection';
 import { CodeBlock } from './CodeBlock';
 import { DirectionalView } from './DirectionalView';
 import { DisplayFormula } from './Formula';
@@ -20,12 +21,18 @@ interface ListItemProps extends BlockPosition {
   item: ListItemNode;
   /** `null` in a bullet list. */
   number: number | null;
+  direction: TextDirection | undefined;
 }
 
-const ListItem = memo(function ListItem({ item, number, listDepth = 0, hasCursor }: ListItemProps) {
+const ListItem = memo(function ListItem({
+  item,
+  listDepth = 0,
+  hasCursor,
+  ...marker
+}: ListItemProps) {
   return (
     <View role="listitem" style={styles.listItem}>
-      <ListMarker number={number} isChecked={item.isChecked} listDepth={listDepth} />
+      <ListMarker {...marker} isChecked={item.isChecked} listDepth={listDepth} />
       <View style={styles.nestedBlocks}>
         <BlockList blocks={item.children} listDepth={listDepth + 1} hasCursor={hasCursor} />
       </View>
@@ -59,20 +66,23 @@ const Block = memo(function Block({
           </View>
         </DirectionalView>
       );
-    case 'list':
+    case 'list': {
+      const direction = detectBlockDirection(block);
       return (
-        <DirectionalView block={block} role="list" style={styles.list}>
+        <View role="list" style={[styles.list, { direction }]}>
           {block.items.map((item, index) => (
             <ListItem
               key={index}
               item={item}
+              direction={direction}
               number={block.startNumber === null ? null : block.startNumber + index}
               listDepth={listDepth}
               hasCursor={hasCursor && index === block.items.length - 1}
             />
           ))}
-        </DirectionalView>
+        </View>
       );
+    }
   }
 });
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text, typography } from '../../design';
+import { getDirectionStyle, type TextDirection } from '../textDirection';
 
 const BULLETS = ['•', '◦', '▪'];
 
@@ -11,6 +12,7 @@ interface ListMarkerProps {
   number: number | null;
   isChecked: boolean | null;
   listDepth: number;
+  direction: TextDirection | undefined;
 }
 
 function TaskMarker({ isChecked }: { isChecked: boolean }) {
@@ -33,7 +35,7 @@ function TaskMarker({ isChecked }: { isChecked: boolean }) {
   );
 }
 
-export function ListMarker({ number, isChecked, listDepth }: ListMarkerProps) {
+export function ListMarker({ number, isChecked, listDepth, direction }: ListMarkerProps) {
   if (isChecked !== null) return <TaskMarker isChecked={isChecked} />;
   const marker = number === null ? BULLETS[listDepth % BULLETS.length] : `${number}.`;
   return (
@@ -42,7 +44,7 @@ export function ListMarker({ number, isChecked, listDepth }: ListMarkerProps) {
       color="textMuted"
       isCentered
       isTabular
-      style={styles.marker}
+      style={[styles.marker, getDirectionStyle(direction)]}
     >
       {marker}
     </Text>

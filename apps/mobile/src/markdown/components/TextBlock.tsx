@@ -3,7 +3,7 @@ import { StyleSheet, Text as NativeText } from 'react-native';
 
 import { spacing, Text, useTheme } from '../../design';
 import type { TextBlockNode } from '../nodes';
-import { detectBlockDirection } from '../textDirection';
+import { detectBlockDirection, getDirectionStyle } from '../textDirection';
 import { CitationScope } from './CitationScope';
 import { InlineList } from './Inline';
 import { MarkdownContext } from './MarkdownContext';
@@ -18,7 +18,6 @@ interface TextBlockProps {
 export function TextBlock({ block, hasCursor }: TextBlockProps) {
   const { colors } = useTheme();
   const { textAccessibilityProps } = useContext(MarkdownContext);
-  const direction = detectBlockDirection(block);
   const isHeading = block.headingLevel !== null;
   const headingVariant = block.headingLevel === 1 ? 'heading' : 'subheading';
   return (
@@ -26,10 +25,7 @@ export function TextBlock({ block, hasCursor }: TextBlockProps) {
       <Text
         role={isHeading ? 'heading' : undefined}
         variant={isHeading ? headingVariant : 'body'}
-        style={[
-          isHeading && styles.heading,
-          direction && { direction, writingDirection: direction },
-        ]}
+        style={[isHeading && styles.heading, getDirectionStyle(detectBlockDirection(block))]}
         {...textAccessibilityProps}
       >
         <InlineList nodes={block.children} isBold={isHeading} />

@@ -10,6 +10,13 @@ type KnownToken = MarkedToken | NodeToken;
 const ALLOWED_URL_PATTERN = /^(?:https?:\/\/|mailto:)/i;
 const LINE_BREAK_TAG_PATTERN = /^<br\s*\/?>$/i;
 
+/** Applies CommonMark's limit on the digits of a reference, which HTML does not have. */
+function decodeReferences(text: string): string {
+  return text.replace(/&(?:#\d{1,7}|#x[\da-f]{1,6}|\w+);/gi, reference =>
+    decodeHTMLStrict(reference)
+  );
+}
+
 function createText(text: string): InlineNode {
   return { type: 'text', text };
 }
@@ -20,7 +27,7 @@ function createParagraph(children: InlineNode[]): TextBlockNode {
 
 /** An image becomes a link to it: loading it would disclose the reader's address to its host. */
 function convertLink(token: Tokens.Link | Tokens.Image, isTableCell: boolean): InlineNode[] {
-  const url = decodeHTMLStrict(token.href);
+  const url = decodeReferences(token.href);
   const label = convertInlineTokens(token.tokens, isTableCell);
   if (!ALLOWED_URL_PATTERN.test(url)) return label;
   return [{ type: 'link', url, children: label.length > 0 ? label : [createText(url)] }];
@@ -30,7 +37,7 @@ function convertInlineToken(token: KnownToken, isTableCell: boolean): InlineNode
   switch (token.type) {
     case 'text':
       // `token.text` has its numeric references decoded, so decoding it again would be wrong.
-      return [createText(decodeHTMLStrict(token.raw.replace(/ ?\n[ \t]*/g, '\n')))];
+      return [createText(decodeReferences(token.raw.replace(/ ?\n[ \t]*/g, '\n')))];
     case 'escape':
       return [createText(token.text)];
     case 'br':

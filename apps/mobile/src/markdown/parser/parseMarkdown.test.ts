@@ -10,7 +10,7 @@ function createText(text) {
 }
 
 describe('inline syntax', () => {
-  test.each(['$3 or $8', '$3-$8', '$HOME/$USER', '10~20 and 30~40', '2 * 3 * 4'])(
+  test.each(['$3 or $8', '$3-$8', '$HOME/$USER', '10~20 and 30~40', '2 * 3 * 4', '&#87654321;'])(
     '%s stays text',
     markdown => {
       expect(parseInline(markdown)).toEqual([createText(markdown)]);

@@ -7,7 +7,6 @@ from flask import Flask, Response
 from octavo.accounts.auth import auth, get_current_user
 from octavo.chat import conversations, deletion, history, interruption
 from octavo.chat.events import ChatEvent
-from octavo.chat.models import Conversation, Message
 from octavo.chat.schemas import (
     ConversationSchema,
     ListMessagesQuery,
@@ -21,7 +20,7 @@ from octavo.chat.schemas import (
 from octavo.chat.streams import get_answer_streams, init_answer_streams
 from octavo.chat.turns import begin_question, begin_regeneration
 from octavo.errors import ApiError, ErrorCode
-from octavo.revisions import Tombstone, TombstoneSchema
+from octavo.revisions import TombstoneSchema
 
 blueprint = APIBlueprint("chat", __name__)
 blueprint.record_once(lambda state: init_answer_streams(cast(Flask, state.app)))
@@ -63,20 +62,20 @@ def resume_answer(id: UUID, query: ResumeAnswerQuery) -> Response:
 @blueprint.post("/messages/<uuid:id>/stop")
 @blueprint.auth_required(auth)
 @blueprint.output(MessageSchema)
-def stop_answer(id: UUID) -> Message:
+def stop_answer(id: UUID) -> MessageSchema:
     """Stop an answer and return its final state. `id` is that of the answer or of its question."""
     user_id = get_current_user().id
     answer = interruption.stop_answer(user_id, history.get_answer(user_id, id).id)
     if answer is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"Message {id} was deleted")
-    return answer
+    return MessageSchema.model_validate(answer)
 
 
 @blueprint.delete("/messages/<uuid:id>")
 @blueprint.auth_required(auth)
 @blueprint.output(TombstoneSchema)
-def delete_message(id: UUID) -> Tombstone:
-    return deletion.delete_message(get_current_user().id, id)
+def delete_message(id: UUID) -> TombstoneSchema:
+    return TombstoneSchema.model_validate(deletion.delete_message(get_current_user().id, id))
 
 
 @blueprint.get("/conversations/<uuid:id>/messages")
@@ -91,13 +90,14 @@ def list_messages(id: UUID, query: ListMessagesQuery) -> MessagePage:
 @blueprint.auth_required(auth)
 @blueprint.input(UpdateConversationRequest, arg_name="body")
 @blueprint.output(ConversationSchema)
-def update_conversation(id: UUID, body: UpdateConversationRequest) -> Conversation:
+def update_conversation(id: UUID, body: UpdateConversationRequest) -> ConversationSchema:
     """Rename or pin a conversation."""
-    return conversations.update_conversation(get_current_user().id, id, body)
+    conversation = conversations.update_conversation(get_current_user().id, id, body)
+    return ConversationSchema.model_validate(conversation)
 
 
 @blueprint.delete("/conversations/<uuid:id>")
 @blueprint.auth_required(auth)
 @blueprint.output(TombstoneSchema)
-def delete_conversation(id: UUID) -> Tombstone:
-    return deletion.delete_conversation(get_current_user().id, id)
+def delete_conversation(id: UUID) -> TombstoneSchema:
+    return TombstoneSchema.model_validate(deletion.delete_conversation(get_current_user().id, id))

@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { I18nManager, StyleSheet, View, type AccessibilityProps } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Icon } from './Icon';
@@ -50,6 +50,8 @@ export function SwipeRow({ onDelete, children, testID = 'swipe-row' }: SwipeRowP
   return (
     <Swipeable
       ref={swipeableRef}
+      // Swipeable positions its actions by `I18nManager`, so its container must follow that too.
+      containerStyle={{ direction: I18nManager.isRTL ? 'rtl' : 'ltr' }}
       overshootLeft={false}
       overshootRight={false}
       renderLeftActions={isRtl ? renderDeleteButton : undefined}
@@ -57,7 +59,7 @@ export function SwipeRow({ onDelete, children, testID = 'swipe-row' }: SwipeRowP
       onSwipeableOpenStartDrag={() => setIsSwiped(true)}
       onSwipeableClose={() => setIsSwiped(false)}
     >
-      <View style={{ backgroundColor: colors.background }}>
+      <View style={{ backgroundColor: colors.background, direction: isRtl ? 'rtl' : 'ltr' }}>
         {children({
           accessibilityActions: [{ name: 'delete', label }],
           onAccessibilityAction: onDelete,

@@ -90,6 +90,27 @@ def refund_quota(user_id: uuid.UUID, quota_type: QuotaType, amount: int, charged
     )
 
 
+def record_attempt(user: User, quota_type: QuotaType) -> date:
+    """Check the limits and count one attempt, without a charge. Returns the attempt's UTC date.
+
+    It is for work that ends within its request: no row would lead to a refund after a crash, so
+    `charge_attempt` follows once the result exists.
+    """
+    attempted_on = charge_quota(user, quota_type)
+    refund_quota(user.id, quota_type, 1, attempted_on)
+    return attempted_on
+
+
+def charge_attempt(user: User, quota_type: QuotaType, attempted_on: date) -> None:
+    """Charge for a recorded attempt. Raises 402 if concurrent ones have used up the quota."""
+    usage = db.session.get_one(
+        QuotaUsage, (user.id, attempted_on, quota_type), populate_existing=True
+    )
+    if usage.used >= get_daily_limit(user, quota_type):
+        _check_quota_on(attempted_on, user, quota_type, 1)
+    usage.used += 1
+
+
 def get_quota(user: User) -> QuotaSchema:
     today = get_utc_now().date()
     rows = db.session.execute(

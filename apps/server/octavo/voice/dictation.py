@@ -11,7 +11,7 @@ from octavo.capabilities import require_capability
 from octavo.database import db
 from octavo.errors import ApiError, ErrorCode
 from octavo.quota.models import QuotaType
-from octavo.quota.service import charge_quota, refund_quota
+from octavo.quota.service import charge_attempt, record_attempt
 from octavo.revisions import increment_revision
 from octavo.services import get_settings
 from octavo.transcripts.transcription import transcribe_file
@@ -22,17 +22,15 @@ DURATION_TOLERANCE_SECONDS = 2
 MAX_ACCEPTED_SECONDS = MAX_DICTATION_SECONDS + DURATION_TOLERANCE_SECONDS
 
 
-def _charge_and_transcribe(user: User, path: Path) -> str:
+def _transcribe_and_charge(user: User, path: Path) -> str:
     increment_revision(user.id)
-    charged_on = charge_quota(user, QuotaType.DICTATION)
+    attempted_on = record_attempt(user, QuotaType.DICTATION)
     db.session.commit()
-    try:
-        return transcribe_file(path, MAX_ACCEPTED_SECONDS).text
-    except Exception:
-        increment_revision(user.id)
-        refund_quota(user.id, QuotaType.DICTATION, 1, charged_on)
-        db.session.commit()
-        raise
+    text = transcribe_file(path, MAX_ACCEPTED_SECONDS).text
+    increment_revision(user.id)
+    charge_attempt(user, QuotaType.DICTATION, attempted_on)
+    db.session.commit()
+    return text
 
 
 def transcribe_dictation(user: User, file: FileStorage) -> str:
@@ -42,4 +40,4 @@ def transcribe_dictation(user: User, file: FileStorage) -> str:
         file.save(path)
         if measure_audio_duration(path) > MAX_ACCEPTED_SECONDS:
             raise ApiError(ErrorCode.AUDIO_TOO_LONG, details={"maxSec": MAX_DICTATION_SECONDS})
-        return _charge_and_transcribe(user, path)
+        return _transcribe_and_charge(user, path)

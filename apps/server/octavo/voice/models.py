@@ -1,7 +1,4 @@
-from datetime import date
-
 from sqlalchemy import Index
-from sqlalchemy.orm import Mapped
 
 from octavo.revisions import OwnedRow
 
@@ -11,6 +8,3 @@ class Narration(OwnedRow):
 
     __tablename__ = "narrations"
     __table_args__ = (Index(None, "created_at"),)
-
-    charged_on: Mapped[date]
-    has_audio: Mapped[bool]

@@ -44,6 +44,7 @@ class Job(SyncedRow):
     __tablename__ = "jobs"
     __table_args__ = (
         Index("ix_jobs_active", "created_at", postgresql_where=text("finished_at IS NULL")),
+        Index("ix_jobs_needs_release", "finished_at", postgresql_where=text("needs_release")),
     )
 
     type: Mapped[JobType]
@@ -66,6 +67,8 @@ class Job(SyncedRow):
     lease_id: Mapped[uuid.UUID | None]
     lease_expires_at: Mapped[datetime | None]
     next_run_at: Mapped[datetime]
+    # True from the end of the job until its leftover files and provider data are deleted.
+    needs_release: Mapped[bool] = mapped_column(default=False)
 
     @property
     def is_active(self) -> bool:

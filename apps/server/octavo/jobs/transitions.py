@@ -38,6 +38,7 @@ def finish_job(job: Job, revision: int, status: JobStatus) -> None:
     job.status = status
     job.revision = revision
     job.finished_at = get_utc_now()
+    job.needs_release = True
     job.lease_id = job.lease_expires_at = None
 
 

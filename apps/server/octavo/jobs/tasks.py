@@ -9,7 +9,6 @@ from octavo.jobs.handlers import get_job_handler
 from octavo.jobs.models import Job
 from octavo.jobs.runner import execute_job
 from octavo.revisions import find_owned_row
-from octavo.storage import StorageError
 
 
 @shared_task(name=RUN_TASK_NAME)
@@ -17,7 +16,7 @@ def run_job(user_id: str, job_id: str) -> None:
     execute_job(UUID(user_id), UUID(job_id))
 
 
-@shared_task(name=RELEASE_TASK_NAME, autoretry_for=(StorageError,), retry_backoff=10)
+@shared_task(name=RELEASE_TASK_NAME)
 def release_job_resources(user_id: str, job_id: str) -> None:
     job = find_owned_row(Job, UUID(user_id), UUID(job_id))
     db.session.commit()
@@ -28,6 +27,13 @@ def release_job_resources(user_id: str, job_id: str) -> None:
         handler.release_resources(job)
     if not job.has_transient_error:
         handler.release_intermediates(job)
+    job.needs_release = False
+    db.session.commit()
+
+
+@shared_task
+def enqueue_missed_releases() -> None:
+    maintenance.enqueue_missed_releases()
 
 
 @shared_task

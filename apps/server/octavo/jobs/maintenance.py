@@ -10,7 +10,7 @@ from sqlalchemy import ColumnElement, Row, or_, select
 from octavo.accounts.models import User
 from octavo.database import db, get_utc_now
 from octavo.errors import ErrorCode
-from octavo.jobs.dispatch import enqueue_run
+from octavo.jobs.dispatch import enqueue_release, enqueue_run
 from octavo.jobs.lease import release_lease
 from octavo.jobs.models import JOB_TIMEOUT, Job
 from octavo.jobs.transitions import abort_job, lock_job
@@ -51,6 +51,15 @@ def _recover_job(user_id: UUID, job_id: UUID) -> None:
             release_lease(job, timedelta())
     if job.is_active:
         enqueue_run(job)
+
+
+def enqueue_missed_releases() -> None:
+    """Repeat each release whose task was lost or failed. The orphan sweep cannot find its files."""
+    query = select(Job).where(
+        Job.needs_release, Job.finished_at <= get_utc_now() - DELIVERY_TIMEOUT
+    )
+    for job in db.session.scalars(query).all():
+        enqueue_release(job)
 
 
 def delete_expired_jobs() -> None:

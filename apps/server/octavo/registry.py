@@ -39,6 +39,7 @@ PERIODIC_TASKS = {
     "octavo.sync.tasks.prune_tombstones": timedelta(days=1),
     "octavo.chat.tasks.fail_expired_answers": timedelta(seconds=10),
     "octavo.jobs.tasks.recover_stalled_jobs": timedelta(seconds=10),
+    "octavo.jobs.tasks.enqueue_missed_releases": timedelta(seconds=30),
     "octavo.jobs.tasks.delete_expired_jobs": timedelta(hours=1),
     "octavo.media.tasks.delete_expired_photos": timedelta(minutes=10),
     "octavo.voice.tasks.delete_expired_narrations": timedelta(hours=1),

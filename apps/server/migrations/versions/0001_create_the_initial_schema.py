@@ -358,6 +358,7 @@ def upgrade() -> None:
         sa.Column("lease_id", sa.Uuid(), nullable=True),
         sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("next_run_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("needs_release", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_jobs_user_id"), ondelete="CASCADE"
         ),
@@ -371,6 +372,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("finished_at IS NULL"),
     )
     op.create_index(op.f("ix_jobs_finished_at"), "jobs", ["finished_at"], unique=False)
+    op.create_index(
+        "ix_jobs_needs_release",
+        "jobs",
+        ["finished_at"],
+        unique=False,
+        postgresql_where=sa.text("needs_release"),
+    )
     op.create_index(op.f("ix_jobs_user_id_revision"), "jobs", ["user_id", "revision"], unique=False)
     op.create_table(
         "media_items",
@@ -467,8 +475,6 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("charged_on", sa.Date(), nullable=False),
-        sa.Column("has_audio", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_narrations_user_id"), ondelete="CASCADE"
         ),
@@ -888,6 +894,9 @@ def downgrade() -> None:
     )
     op.drop_table("media_items")
     op.drop_index(op.f("ix_jobs_user_id_revision"), table_name="jobs")
+    op.drop_index(
+        "ix_jobs_needs_release", table_name="jobs", postgresql_where=sa.text("needs_release")
+    )
     op.drop_index(op.f("ix_jobs_finished_at"), table_name="jobs")
     op.drop_index(
         "ix_jobs_active", table_name="jobs", postgresql_where=sa.text("finished_at IS NULL")

@@ -1,0 +1,1 @@
+"""The fault-injection test: `python -m tests.faults`."""

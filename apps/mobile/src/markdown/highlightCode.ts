@@ -2,7 +2,7 @@ import { refractor, type Syntax } from 'refractor/core';
 
 export type SyntaxRole = 'keyword' | 'string' | 'number' | 'function' | 'comment';
 
-export interface CodeSpan {
+interface CodeSpan {
   text: string;
   role: SyntaxRole | null;
 }

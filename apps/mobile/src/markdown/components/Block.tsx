@@ -50,7 +50,7 @@ const Block = memo(function Block({
     case 'text':
       return <TextBlock block={block} hasCursor={hasCursor} />;
     case 'codeBlock':
-      return <CodeBlock block={block} />;
+      return <CodeBlock block={block} isStreaming={hasCursor} />;
     case 'math':
       return <DisplayFormula node={block} />;
     case 'table':

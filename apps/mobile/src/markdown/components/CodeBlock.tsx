@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Text as NativeText, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Icon, radii, spacing, Text, Touchable, useTheme, type ColorName } from '../../design';
-import { getLanguageLabel, highlightCode, type CodeSpan, type SyntaxRole } from '../highlightCode';
+import { getLanguageLabel, highlightCode, type SyntaxRole } from '../highlightCode';
 import type { CodeBlockNode } from '../nodes';
 import { useCopyText } from './useCopyText';
 
@@ -16,44 +16,32 @@ const COLORS_BY_ROLE: Record<SyntaxRole, ColorName> = {
   string: 'transcribe',
 };
 
-const SPANS_PER_GROUP = 40;
+/** Matches up to 12 lines. */
+const CHUNK_PATTERN = /(?:[^\n]*\n){1,12}|[^\n]+/g;
 
-function groupSpans(spans: CodeSpan[]): CodeSpan[][] {
-  return Array.from({ length: Math.ceil(spans.length / SPANS_PER_GROUP) }, (_, index) =>
-    spans.slice(index * SPANS_PER_GROUP, (index + 1) * SPANS_PER_GROUP)
-  );
-}
-
-function areSpansEqual(first: CodeSpan[], second: CodeSpan[]): boolean {
-  return (
-    first.length === second.length &&
-    first.every(
-      ({ text, role }, index) => text === second[index]?.text && role === second[index].role
+const HighlightedCode = memo(function HighlightedCode({
+  code,
+  language,
+}: Omit<CodeBlockNode, 'type'>) {
+  const { colors } = useTheme();
+  return highlightCode(code, language).map(({ text, role }, index) =>
+    role ? (
+      <NativeText key={index} style={{ color: colors[COLORS_BY_ROLE[role]] }}>
+        {text}
+      </NativeText>
+    ) : (
+      text
     )
   );
-}
+});
 
-/** Compared by value, so that only the last group renders while the code streams. */
-const SpanGroup = memo(
-  function SpanGroup({ spans }: { spans: CodeSpan[] }) {
-    const { colors } = useTheme();
-    return spans.map(({ text, role }, index) =>
-      role ? (
-        <NativeText key={index} style={{ color: colors[COLORS_BY_ROLE[role]] }}>
-          {text}
-        </NativeText>
-      ) : (
-        text
-      )
-    );
-  },
-  (previous, next) => areSpansEqual(previous.spans, next.spans)
-);
-
-export function CodeBlock({ block }: { block: CodeBlockNode }) {
+export function CodeBlock({ block, isStreaming }: { block: CodeBlockNode; isStreaming: boolean }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const copyText = useCopyText();
+  // Only the last chunk is highlighted again as code arrives. A comment that spans two chunks
+  // gets its color when the block ends and is highlighted whole.
+  const chunks = isStreaming ? (block.code.match(CHUNK_PATTERN) ?? []) : [block.code];
   return (
     <View
       testID="code-block"
@@ -79,8 +67,8 @@ export function CodeBlock({ block }: { block: CodeBlockNode }) {
       </View>
       <ScrollView horizontal focusable contentContainerStyle={styles.content}>
         <Text variant="code" style={styles.code}>
-          {groupSpans(highlightCode(block.code, block.language)).map((spans, index) => (
-            <SpanGroup key={index} spans={spans} />
+          {chunks.map((code, index) => (
+            <HighlightedCode key={index} code={code} language={block.language} />
           ))}
         </Text>
       </ScrollView>

@@ -30,7 +30,7 @@ export const Markdown = memo(function Markdown({
   citationRenderer,
   textAccessibilityProps,
 }: MarkdownProps) {
-  const { finishedBlocks, openBlocks } = useParsedMarkdown(text, isStreaming);
+  const { blocks } = useParsedMarkdown(text, isStreaming);
   const options = useMemo(
     () => ({ citationRenderer, textAccessibilityProps }),
     [citationRenderer, textAccessibilityProps]
@@ -38,7 +38,7 @@ export const Markdown = memo(function Markdown({
   return (
     <MarkdownContext value={options}>
       <View style={styles.blocks}>
-        <BlockList blocks={[...finishedBlocks, ...openBlocks]} hasCursor={isStreaming} />
+        <BlockList blocks={blocks} hasCursor={isStreaming} />
       </View>
     </MarkdownContext>
   );

@@ -1,48 +1,49 @@
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
-import type { Token } from 'marked';
 
 import type { BlockNode } from '../nodes';
 import { completeMarkdown } from './completeMarkdown';
 import { convertBlockTokens } from './convertTokens';
+import { lexFinishedTokens, NO_FINISHED_TOKENS } from './lexFinishedTokens';
 import { lexMarkdown } from './lexMarkdown';
 
+/** The prefix of a text that no appended text can change, with its blocks. */
+interface FinishedPart {
+  source: string;
+  blocks: BlockNode[];
+  /** The text after `source` continues the list that `blocks` ends with. */
+  endsInsideList: boolean;
+}
+
 export interface ParsedMarkdown {
-  /** The prefix of the text whose blocks no appended text can change. */
-  finishedSource: string;
-  finishedBlocks: BlockNode[];
-  /** The blocks after `finishedSource`, parsed again on each update. */
+  blocks: BlockNode[];
+  finishedPart: FinishedPart;
+  /** The blocks after `finishedPart`, which are parsed again on each update. */
   openBlocks: BlockNode[];
 }
 
 export const EMPTY_MARKDOWN: ParsedMarkdown = {
-  finishedSource: '',
-  finishedBlocks: [],
+  blocks: [],
+  finishedPart: { source: '', blocks: [], endsInsideList: false },
   openBlocks: [],
 };
 
-const BLOCK_BOUNDARY_PATTERN = /\n\n\S.*\n/;
 const LINK_DEFINITION_PATTERN = /^[ \t>*+\-\d.)]*\[(?:\\.|[^\]\\])+\]:/m;
 
 function normalizeLineEndings(text: string): string {
   return text.replace(/\r\n?/g, '\n');
 }
 
-/**
- * Returns the leading tokens of `source` that are final. A block is final once a blank line and
- * the complete first line of another block follow it: until then, `2` may still become `2. item`.
- */
-function lexFinishedTokens(source: string): Token[] {
-  if (!BLOCK_BOUNDARY_PATTERN.test(source)) return [];
-  const tokens = lexMarkdown(source.slice(0, source.lastIndexOf('\n') + 1));
-  let offset = 0;
-  let finishedCount = 0;
-  for (const [index, token] of tokens.entries()) {
-    // marked rewrites `raw` when it merges tokens; later offsets are then unknown.
-    if (!source.startsWith(token.raw, offset)) break;
-    if (token.type !== 'space' && source.endsWith('\n\n', offset)) finishedCount = index;
-    offset += token.raw.length;
+function appendBlocks(
+  { blocks, endsInsideList }: FinishedPart,
+  nextBlocks: BlockNode[]
+): BlockNode[] {
+  const list = blocks.at(-1);
+  const [continuation, ...laterBlocks] = nextBlocks;
+  if (!endsInsideList || list?.type !== 'list' || continuation?.type !== 'list') {
+    return [...blocks, ...nextBlocks];
   }
-  return tokens.slice(0, finishedCount);
+  const items = [...list.items, ...continuation.items];
+  return [...blocks.slice(0, -1), { ...list, items }, ...laterBlocks];
 }
 
 export function parseMarkdown(text: string): BlockNode[] {
@@ -59,30 +60,32 @@ export function updateMarkdown(
   isStreaming: boolean
 ): ParsedMarkdown {
   const source = normalizeLineEndings(text);
-  const isAppended = source.startsWith(previous.finishedSource);
+  const isAppended = source.startsWith(previous.finishedPart.source);
   // A link definition applies to the whole text, so a text that has one is parsed as one part.
   const hasLinkDefinition = LINK_DEFINITION_PATTERN.test(
-    isAppended ? source.slice(previous.finishedSource.length) : source
+    isAppended ? source.slice(previous.finishedPart.source.length) : source
   );
-  const base = isAppended && !hasLinkDefinition ? previous : EMPTY_MARKDOWN;
+  const base = (isAppended && !hasLinkDefinition ? previous : EMPTY_MARKDOWN).finishedPart;
 
-  const remainder = source.slice(base.finishedSource.length);
-  const finishedTokens = isStreaming && !hasLinkDefinition ? lexFinishedTokens(remainder) : [];
-  const newFinishedSource = finishedTokens.map(token => token.raw).join('');
-  const newFinishedBlocks = convertBlockTokens(finishedTokens);
-  const openSource = remainder.slice(newFinishedSource.length);
-  const blocks = copyWithStructuralSharing(previous.openBlocks, [
-    ...newFinishedBlocks,
+  const remainder = source.slice(base.source.length);
+  const { tokens, endsInsideList } =
+    isStreaming && !hasLinkDefinition ? lexFinishedTokens(remainder) : NO_FINISHED_TOKENS;
+  const newSource = tokens.map(token => token.raw).join('');
+  const newBlocks = convertBlockTokens(tokens);
+  const openSource = remainder.slice(newSource.length);
+  const remainderBlocks = copyWithStructuralSharing(previous.openBlocks, [
+    ...newBlocks,
     ...parseMarkdown(isStreaming ? completeMarkdown(openSource) : openSource),
   ]);
 
-  const finishedCount = newFinishedBlocks.length;
-  return {
-    finishedSource: base.finishedSource + newFinishedSource,
-    finishedBlocks:
-      finishedCount > 0
-        ? [...base.finishedBlocks, ...blocks.slice(0, finishedCount)]
-        : base.finishedBlocks,
-    openBlocks: blocks.slice(finishedCount),
-  };
+  const finishedPart =
+    tokens.length === 0
+      ? base
+      : {
+          source: base.source + newSource,
+          blocks: appendBlocks(base, remainderBlocks.slice(0, newBlocks.length)),
+          endsInsideList,
+        };
+  const openBlocks = remainderBlocks.slice(newBlocks.length);
+  return { blocks: appendBlocks(finishedPart, openBlocks), finishedPart, openBlocks };
 }

@@ -158,6 +158,14 @@ test('Make a song opens Create with the answer cut to the prompt limit', async (
   await waitFor(() => expect(getCurrentRoute().params).toEqual(expectedParams));
 });
 
+test('a stopped answer shows no unfinished Markdown', async () => {
+  await renderChat(
+    createChatStore({ answer: buildAnswer({ status: 'stopped', content: 'Air **scat' }) })
+  );
+
+  expect(screen.getByText('Air scat')).toBeOnTheScreen();
+});
+
 describe('a streaming answer', () => {
   test('is the only message that renders on an update', async () => {
     const { write } = await renderStreamingChat();

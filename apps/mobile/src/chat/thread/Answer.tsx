@@ -15,7 +15,7 @@ import {
   type ColorName,
 } from '../../design';
 import { useErrorMessage } from '../../i18n';
-import { Markdown } from '../../markdown';
+import { completeMarkdown, Markdown } from '../../markdown';
 import {
   regenerateAnswer,
   selectAnswerStream,
@@ -93,7 +93,8 @@ export const Answer = memo(function Answer({ message, onMenuRequest, ...source }
   const isWaitingForNetwork = useAppSelector(state => isStreaming && selectIsOffline(state));
   const citationRenderer = useCitationRenderer(message, source);
   const { onLongPress, accessibilityProps } = useMenuTrigger(() => onMenuRequest(message));
-  const text = stream?.text || message.content;
+  const isTruncated = message.status === 'stopped' || message.status === 'failed';
+  const text = isTruncated ? completeMarkdown(message.content) : stream?.text || message.content;
   const statusText =
     message.status === 'stopped'
       ? t('chat.stopped')

@@ -15,7 +15,7 @@ blueprint = APIBlueprint("jobs", __name__)
 @blueprint.auth_required(auth)
 @blueprint.input(CreateJobRequest, arg_name="body")
 @blueprint.output(JobSchema, 202)
-def create_job(body: CreateJobRequest) -> Job:
+def create_job(body: CreateJobRequest) -> JobSchema:
     """Generate an image, a photo edit, a video or a song."""
     job_input = body.root.input
     request = service.JobRequest(
@@ -24,28 +24,28 @@ def create_job(body: CreateJobRequest) -> Job:
         title=job_input.prompt,
         input=job_input.model_dump(mode="json", by_alias=False),
     )
-    return service.submit_job(get_current_user(), request)
+    return JobSchema.model_validate(service.submit_job(get_current_user(), request))
 
 
 @blueprint.get("/jobs/<uuid:id>")
 @blueprint.auth_required(auth)
 @blueprint.output(JobSchema)
-def get_job(id: UUID) -> Job:
-    return get_owned_row(Job, get_current_user().id, id)
+def get_job(id: UUID) -> JobSchema:
+    return JobSchema.model_validate(get_owned_row(Job, get_current_user().id, id))
 
 
 @blueprint.post("/jobs/<uuid:id>/cancel")
 @blueprint.auth_required(auth)
 @blueprint.output(JobSchema)
-def cancel_job(id: UUID) -> Job:
+def cancel_job(id: UUID) -> JobSchema:
     """Cancel and refund a job. A finished job is returned unchanged."""
-    return service.cancel_job(get_current_user().id, id)
+    return JobSchema.model_validate(service.cancel_job(get_current_user().id, id))
 
 
 @blueprint.post("/jobs/<uuid:id>/retry")
 @blueprint.auth_required(auth)
 @blueprint.input(RetryJobRequest, arg_name="body")
 @blueprint.output(JobSchema, 202)
-def retry_job(id: UUID, body: RetryJobRequest) -> Job:
+def retry_job(id: UUID, body: RetryJobRequest) -> JobSchema:
     """Submit a failed job's input as a new job."""
-    return service.retry_job(get_current_user(), id, body.id)
+    return JobSchema.model_validate(service.retry_job(get_current_user(), id, body.id))

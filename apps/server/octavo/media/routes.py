@@ -13,7 +13,7 @@ from octavo.media.schemas import (
     PhotoSchema,
 )
 from octavo.media.service import delete_media_item
-from octavo.revisions import Tombstone, TombstoneSchema, get_owned_row
+from octavo.revisions import TombstoneSchema, get_owned_row
 from octavo.uploads import accept_upload
 
 blueprint = APIBlueprint("media", __name__)
@@ -22,25 +22,25 @@ blueprint = APIBlueprint("media", __name__)
 @blueprint.get("/media/<uuid:id>")
 @blueprint.auth_required(auth)
 @blueprint.output(MediaItemSchema)
-def get_media(id: UUID) -> MediaItem:
+def get_media(id: UUID) -> MediaItemSchema:
     """Read a media item with freshly signed URLs."""
-    return get_owned_row(MediaItem, get_current_user().id, id)
+    return MediaItemSchema.model_validate(get_owned_row(MediaItem, get_current_user().id, id))
 
 
 @blueprint.delete("/media/<uuid:id>")
 @blueprint.auth_required(auth)
 @blueprint.output(TombstoneSchema)
-def delete_media(id: UUID) -> Tombstone:
-    return delete_media_item(get_current_user().id, id)
+def delete_media(id: UUID) -> TombstoneSchema:
+    return TombstoneSchema.model_validate(delete_media_item(get_current_user().id, id))
 
 
 @blueprint.post("/media/<uuid:id>/photo")
 @blueprint.auth_required(auth)
 @blueprint.input(CopyPhotoRequest, arg_name="body")
 @blueprint.output(PhotoSchema, 201)
-def create_photo_from_media(id: UUID, body: CopyPhotoRequest) -> Photo:
+def create_photo_from_media(id: UUID, body: CopyPhotoRequest) -> PhotoSchema:
     """Copy a generated image to a photo, for use as an avatar."""
-    return copy_library_image(get_current_user().id, body.id, id)
+    return PhotoSchema.model_validate(copy_library_image(get_current_user().id, body.id, id))
 
 
 @blueprint.post("/photos")
@@ -48,14 +48,16 @@ def create_photo_from_media(id: UUID, body: CopyPhotoRequest) -> Photo:
 @accept_upload(max_mb=MAX_PHOTO_MB)
 @blueprint.input(CreatePhotoRequest, location="files", arg_name="body")
 @blueprint.output(PhotoSchema, 201)
-def create_photo(body: CreatePhotoRequest) -> Photo:
+def create_photo(body: CreatePhotoRequest) -> PhotoSchema:
     """Store a photo upright and without metadata. It expires after a day unless it is in use."""
-    return import_uploaded_photo(get_current_user().id, body.id, body.file)
+    return PhotoSchema.model_validate(
+        import_uploaded_photo(get_current_user().id, body.id, body.file)
+    )
 
 
 @blueprint.get("/photos/<uuid:id>")
 @blueprint.auth_required(auth)
 @blueprint.output(PhotoSchema)
-def get_photo(id: UUID) -> Photo:
+def get_photo(id: UUID) -> PhotoSchema:
     """Read a photo with a freshly signed URL."""
-    return get_owned_row(Photo, get_current_user().id, id)
+    return PhotoSchema.model_validate(get_owned_row(Photo, get_current_user().id, id))

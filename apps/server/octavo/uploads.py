@@ -18,7 +18,9 @@ from octavo.services import build_user_redis_key, get_redis, get_services, get_s
 from octavo.storage import build_user_prefix
 
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
-STORAGE_USAGE_CACHE_LIFETIME = timedelta(minutes=10)
+# Measuring lists every file of the account. In between, uploads are added as they arrive, and
+# only generated media goes uncounted, which the daily quota bounds.
+STORAGE_USAGE_CACHE_LIFETIME = timedelta(days=7)
 
 ParamsT = ParamSpec("ParamsT")
 ResultT = TypeVar("ResultT")

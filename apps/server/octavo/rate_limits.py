@@ -10,6 +10,7 @@ from flask_limiter.util import get_remote_address
 from limits import parse_many
 from werkzeug import Response
 
+from octavo.accounts.sessions import read_session_claims
 from octavo.error_handlers import handle_api_error
 from octavo.errors import ApiError, ErrorCode
 from octavo.services import REDIS_CLIENT_OPTIONS
@@ -22,8 +23,10 @@ def _hash_identifier(identifier: str) -> str:
 
 
 def _get_client_key() -> str:
-    # Mobile carriers put many users behind one IP address, so a token identifies a client better.
-    return _hash_identifier(request.headers.get("Authorization") or get_remote_address())
+    # Mobile carriers put many users behind one IP address, so a session identifies a client better.
+    # The signature is verified, or a client would get a new limit with each invented token.
+    claims = read_session_claims(getattr(request.authorization, "token", None) or "")
+    return _hash_identifier(claims["jti"] if claims else get_remote_address())
 
 
 def _create_rate_limit_error(reset_time: float) -> ApiError:

@@ -1,6 +1,7 @@
 """Session tokens: signed JWTs that name a row, so that they can be revoked."""
 
 import uuid
+from typing import Any
 
 from sqlalchemy import delete
 
@@ -32,8 +33,13 @@ def create_session_token(user: User) -> str:
     return sign_token(_TOKEN_PURPOSE, {"jti": str(session.id), "sub": str(user.id)})
 
 
+def read_session_claims(token: str) -> dict[str, Any] | None:
+    """Verify only the signature, without a query: the session may have been revoked."""
+    return read_token(_TOKEN_PURPOSE, token)
+
+
 def find_session(token: str) -> AuthSession | None:
-    claims = read_token(_TOKEN_PURPOSE, token)
+    claims = read_session_claims(token)
     if not claims:
         return None
     session = find_active_session(uuid.UUID(claims["jti"]))

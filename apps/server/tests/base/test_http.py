@@ -98,6 +98,14 @@ def test_request_flood_is_limited_per_token(account, create_account, create_clie
     assert other_client.get("/sync").status_code == 200
 
 
+def test_request_flood_with_changing_invalid_tokens_is_limited(create_client):
+    app = create_client(request_rate_limit="2/hour").application
+
+    responses = [create_signed_in_client(app, f"token-{index}").get("/sync") for index in range(3)]
+
+    assert [response.status_code for response in responses] == [401, 401, 429]
+
+
 def test_probes_are_not_rate_limited(create_client):
     client = create_client(request_rate_limit="1/hour")
 

@@ -13,6 +13,7 @@ import { updateDevice } from './support/device';
 
 const QUESTION = 'Tell me a story';
 const SLOW_STREAM = { tokenIntervalMs: 40 };
+const LONG_RUNNING_STREAM = { tokenIntervalMs: 400 };
 const INSTANT_STREAM = { tokenIntervalMs: 0 };
 
 test('an answer streams, is charged once and is there after a restart', async ({ app, page }) => {
@@ -36,7 +37,7 @@ test('Stop followed at once by Send keeps the partial answer and the order', asy
   page,
 }) => {
   const account = await app.signIn();
-  await backend.setFaults(SLOW_STREAM);
+  await backend.setFaults(LONG_RUNNING_STREAM);
   await startChat(page, QUESTION);
   await waitForStreamedText(page);
   await backend.setFaults(INSTANT_STREAM);
@@ -70,7 +71,7 @@ test('Retry replaces an answer that the provider failed', async ({ app, backend,
 
 test('an answer continues after a restart', async ({ app, backend, page }) => {
   await app.signIn();
-  await backend.setFaults({ tokenIntervalMs: 400 });
+  await backend.setFaults(LONG_RUNNING_STREAM);
   await startChat(page, QUESTION);
   await waitForStreamedText(page);
   const textBeforeRestart = (await page.getByTestId('answer-streaming').innerText()).slice(0, -2);

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { EmptyState, SearchField, SectionLabel, spacing } from '../../design';
 import { SyncedListPlaceholder } from '../../device';
@@ -14,6 +13,8 @@ import { filterConversations, groupConversations, type ChatListItem } from './gr
 import { SwipeableConversationRow } from './SwipeableConversationRow';
 import { useConversationDeletion } from './useConversationDeletion';
 
+const INITIAL_ITEM_COUNT = 12;
+const RENDERED_SCREEN_COUNT = 5;
 const ILLUSTRATION_TOOLS = ['pdf', 'chat', 'characters'] as const;
 
 function ChatListPlaceholder() {
@@ -79,12 +80,13 @@ export function ChatList() {
           onChangeText={setQuery}
         />
       </View>
-      <FlashList
+      {/* Not a FlashList: a recycled row would inherit another conversation's open swipe. */}
+      <FlatList
         data={items}
         renderItem={renderItem}
         keyExtractor={item => (typeof item === 'string' ? item : item.id)}
-        getItemType={item => typeof item}
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={INITIAL_ITEM_COUNT}
+        windowSize={RENDERED_SCREEN_COUNT}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={

@@ -19,13 +19,8 @@ export const SwipeableConversationRow = memo(function SwipeableConversationRow({
 }: SwipeableConversationRowProps) {
   const { onLongPress, accessibilityProps } = useMenuTrigger(() => onMenuRequest(conversation.id));
 
-  // The key keeps a recycled row from inheriting another conversation's open swipe.
   return (
-    <SwipeRow
-      key={conversation.id}
-      testID="conversation-swipe"
-      onDelete={() => onDelete(conversation)}
-    >
+    <SwipeRow testID="conversation-swipe" onDelete={() => onDelete(conversation)}>
       {({ accessibilityActions = [], onAccessibilityAction, ...pressProps }) => (
         <ConversationRow
           conversation={conversation}

@@ -25,12 +25,14 @@ export function SwipeRow({ onDelete, children, testID = 'swipe-row' }: SwipeRowP
   const swipeableRef = useRef<SwipeableMethods>(null);
   // A swipe must not end as a press on the row, and a press on an open row only closes it.
   const [isSwiped, setIsSwiped] = useState(false);
+  const [isOpen, setIsOpen] = useState(false);
   const label = t('common.delete');
 
   function handleDeletePress() {
     // A list may recycle this row for another item.
     swipeableRef.current?.reset();
     setIsSwiped(false);
+    setIsOpen(false);
     onDelete();
   }
 
@@ -47,30 +49,42 @@ export function SwipeRow({ onDelete, children, testID = 'swipe-row' }: SwipeRowP
     </Touchable>
   );
 
+  // Swipeable's empty layer of right actions covers the left ones and takes their presses, so an
+  // open right-to-left row shows its button above the Swipeable, and a spacer inside it.
+  const isButtonOnTop = isRtl && isOpen;
+  const renderLeftAction = () =>
+    isButtonOnTop ? <View style={styles.button} /> : renderDeleteButton();
+
   return (
-    <Swipeable
-      ref={swipeableRef}
-      // Swipeable positions its actions by `I18nManager`, so its container must follow that too.
-      containerStyle={{ direction: I18nManager.isRTL ? 'rtl' : 'ltr' }}
-      overshootLeft={false}
-      overshootRight={false}
-      renderLeftActions={isRtl ? renderDeleteButton : undefined}
-      renderRightActions={isRtl ? undefined : renderDeleteButton}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-      onSwipeableClose={() => setIsSwiped(false)}
-    >
-      <View style={{ backgroundColor: colors.background, direction: isRtl ? 'rtl' : 'ltr' }}>
-        {children({
-          accessibilityActions: [{ name: 'delete', label }],
-          onAccessibilityAction: onDelete,
-          ...(isSwiped && { onPress: () => undefined }),
-        })}
-      </View>
-    </Swipeable>
+    <View>
+      <Swipeable
+        ref={swipeableRef}
+        // Swipeable positions its actions by `I18nManager`, so its container must follow that too.
+        containerStyle={{ direction: I18nManager.isRTL ? 'rtl' : 'ltr' }}
+        overshootLeft={false}
+        overshootRight={false}
+        renderLeftActions={isRtl ? renderLeftAction : undefined}
+        renderRightActions={isRtl ? undefined : renderDeleteButton}
+        onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+        onSwipeableOpen={() => setIsOpen(true)}
+        onSwipeableWillClose={() => setIsOpen(false)}
+        onSwipeableClose={() => setIsSwiped(false)}
+      >
+        <View style={{ backgroundColor: colors.background, direction: isRtl ? 'rtl' : 'ltr' }}>
+          {children({
+            accessibilityActions: [{ name: 'delete', label }],
+            onAccessibilityAction: onDelete,
+            ...(isSwiped && { onPress: () => undefined }),
+          })}
+        </View>
+      </Swipeable>
+      {isButtonOnTop && <View style={styles.topLayer}>{renderDeleteButton()}</View>}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  topLayer: { position: 'absolute', top: 0, bottom: 0, end: 0, flexDirection: 'row' },
   button: {
     minWidth: 80,
     alignItems: 'center',

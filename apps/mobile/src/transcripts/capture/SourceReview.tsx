@@ -19,12 +19,7 @@ import { useAudioPlayback } from '../../device';
 import { useFormatters } from '../../i18n';
 import { useServices } from '../../native';
 import { selectIsOffline, selectRemainingQuota, useAppSelector } from '../../state';
-import {
-  calculateCostMinutes,
-  findExceededLimit,
-  MAX_AUDIO_SEC,
-  type AudioSource,
-} from './audioSource';
+import { calculateCostMinutes, findExceededLimit, type AudioSource } from './audioSource';
 import { MinutesCard } from './MinutesCard';
 import { useTranscriptionUpload } from './useTranscriptionUpload';
 
@@ -84,8 +79,7 @@ export function SourceReview({ source, onSubmitted, onClose }: SourceReviewProps
   const upload = useTranscriptionUpload(source, onSubmitted);
   const { durationSec } = upload;
   const exceededLimit = findExceededLimit({ ...source, durationSec });
-  const costMinutes =
-    durationSec === null ? undefined : calculateCostMinutes(Math.min(durationSec, MAX_AUDIO_SEC));
+  const costMinutes = durationSec === null ? undefined : calculateCostMinutes(durationSec);
   const isOverQuota = (costMinutes ?? 1) > remainingMinutes;
   const limitMessages = { size: t('transcribe.tooLarge'), duration: t('errors.audio_too_long') };
   const errorMessage = exceededLimit ? limitMessages[exceededLimit] : upload.errorMessage;

@@ -1,6 +1,8 @@
 import type { DeviceFile } from '../../native';
 
 const SECONDS_PER_MINUTE = 60;
+/** Encoders lengthen audio by a fraction of a second, which the server does not charge for. */
+const ENCODER_PADDING_SEC = 0.25;
 
 export const MAX_AUDIO_BYTES = 100 * 1024 * 1024;
 export const MAX_AUDIO_SEC = 60 * SECONDS_PER_MINUTE;
@@ -15,11 +17,10 @@ export interface AudioSource {
 }
 
 export function calculateCostMinutes(durationSec: number): number {
-  return Math.max(1, Math.ceil(durationSec / SECONDS_PER_MINUTE));
+  return Math.max(1, Math.ceil((durationSec - ENCODER_PADDING_SEC) / SECONDS_PER_MINUTE));
 }
 
 export function findExceededLimit({ file, durationSec }: AudioSource): 'size' | 'duration' | null {
   if (file.sizeBytes > MAX_AUDIO_BYTES) return 'size';
-  // Encoders pad audio by a fraction of a second.
-  return Math.floor(durationSec ?? 0) > MAX_AUDIO_SEC ? 'duration' : null;
+  return (durationSec ?? 0) - ENCODER_PADDING_SEC > MAX_AUDIO_SEC ? 'duration' : null;
 }

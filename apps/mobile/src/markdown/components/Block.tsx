@@ -8,6 +8,7 @@ import { CodeBlock } from './CodeBlock';
 import { DirectionalView } from './DirectionalView';
 import { DisplayFormula } from './Formula';
 import { ListMarker } from './ListMarker';
+import { areGroupPropsEqual, GROUP_SIZE, splitIntoGroups } from './nodeGroups';
 import { Table } from './Table';
 import { TextBlock } from './TextBlock';
 
@@ -40,6 +41,27 @@ const ListItem = memo(function ListItem({
   );
 });
 
+interface ListItemGroupProps extends Omit<ListItemProps, 'item'> {
+  nodes: ListItemNode[];
+}
+
+const ListItemGroup = memo(function ListItemGroup({
+  nodes,
+  number,
+  hasCursor,
+  ...props
+}: ListItemGroupProps) {
+  return nodes.map((item, index) => (
+    <ListItem
+      key={index}
+      item={item}
+      number={number === null ? null : number + index}
+      hasCursor={hasCursor && index === nodes.length - 1}
+      {...props}
+    />
+  ));
+}, areGroupPropsEqual);
+
 const Block = memo(function Block({
   block,
   listDepth,
@@ -70,14 +92,14 @@ const Block = memo(function Block({
       const direction = detectBlockDirection(block);
       return (
         <View role="list" style={[styles.list, { direction }]}>
-          {block.items.map((item, index) => (
-            <ListItem
+          {splitIntoGroups(block.items).map((items, index, groups) => (
+            <ListItemGroup
               key={index}
-              item={item}
+              nodes={items}
               direction={direction}
-              number={block.startNumber === null ? null : block.startNumber + index}
+              number={block.startNumber === null ? null : block.startNumber + index * GROUP_SIZE}
               listDepth={listDepth}
-              hasCursor={hasCursor && index === block.items.length - 1}
+              hasCursor={hasCursor && index === groups.length - 1}
             />
           ))}
         </View>
@@ -86,17 +108,32 @@ const Block = memo(function Block({
   }
 });
 
+const BlockGroup = memo(function BlockGroup({
+  nodes,
+  listDepth,
+  hasCursor,
+}: BlockPosition & { nodes: BlockNode[] }) {
+  return nodes.map((block, index) => (
+    <Block
+      key={index}
+      block={block}
+      listDepth={listDepth}
+      hasCursor={hasCursor && index === nodes.length - 1}
+    />
+  ));
+}, areGroupPropsEqual);
+
 export function BlockList({
   blocks,
   listDepth,
   hasCursor,
 }: BlockPosition & { blocks: BlockNode[] }) {
-  return blocks.map((block, index) => (
-    <Block
+  return splitIntoGroups(blocks).map((nodes, index, groups) => (
+    <BlockGroup
       key={index}
-      block={block}
+      nodes={nodes}
       listDepth={listDepth}
-      hasCursor={hasCursor && index === blocks.length - 1}
+      hasCursor={hasCursor && index === groups.length - 1}
     />
   ));
 }

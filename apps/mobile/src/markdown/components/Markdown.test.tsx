@@ -33,6 +33,14 @@ test('code is highlighted by a language alias', () => {
   expect(highlightCode('def f(): pass', 'py')[0]).toEqual({ text: 'def', role: 'keyword' });
 });
 
+test('a long list is numbered without a gap', () => {
+  renderMarkdown(<Markdown text={'1. Step\n'.repeat(40)} />);
+
+  expect(screen.getAllByText(/^\d+\.$/).map(marker => marker.props.children)).toEqual(
+    Array.from({ length: 40 }, (_, index) => `${index + 1}.`)
+  );
+});
+
 test('a link opens its URL', () => {
   const { links } = renderMarkdown(<Markdown text="[Docs](https://example.com)" />);
 

@@ -12,7 +12,7 @@ from octavo.jobs.dispatch import enqueue_release, enqueue_run
 from octavo.jobs.handlers import JobContext, JobResult, PendingResult, get_job_handler
 from octavo.jobs.lease import Lease, LeaseLostError, claim_job, release_lease, update_progress
 from octavo.jobs.models import Job, JobStatus
-from octavo.jobs.transitions import abort_job, finish_job
+from octavo.jobs.transitions import abort_job, finish_job, lock_job
 from octavo.storage import ObjectNotFoundError, StorageError
 
 logger = logging.getLogger(__name__)
@@ -37,6 +37,8 @@ def _run_or_fail(job: Job, lease: Lease) -> None:
         if isinstance(outcome, JobResult):
             _save_result(lease, outcome)
         else:
+            if job.provider_job_id is None:
+                _record_provider_job(job, outcome.provider_job_id)
             _schedule_next_run(lease, outcome)
     except LeaseLostError:
         raise
@@ -69,9 +71,15 @@ def _save_result(lease: Lease, result: JobResult) -> None:
         finish_job(job, revision, JobStatus.SUCCEEDED)
 
 
+def _record_provider_job(job: Job, provider_job_id: str) -> None:
+    """Needs no lease: the release of a job that was canceled meanwhile must stop this work."""
+    with lock_job(job.user_id, job.id) as (locked_job, _revision):
+        locked_job.provider_job_id = provider_job_id
+        locked_job.needs_release = not locked_job.is_active
+
+
 def _schedule_next_run(lease: Lease, pending: PendingResult) -> None:
     with lease.lock_job() as (job, revision):
-        job.provider_job_id = pending.provider_job_id
         update_progress(job, revision, pending.progress or 0)
         release_lease(job, timedelta(seconds=pending.delay_seconds))
     enqueue_run(job)

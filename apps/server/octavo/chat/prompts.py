@@ -38,7 +38,10 @@ def _build_instructions(user: User, conversation: Conversation) -> str:
     if character.language:
         parts.append(f"Always reply in {LANGUAGE_NAMES[character.language]}.")
     else:
-        parts.append("Reply in the language of the user's message unless they ask for another.")
+        language = LANGUAGE_NAMES[user.locale]
+        parts.append(
+            f"Reply in {language}, unless the user writes in or asks for another language."
+        )
     if user.personal_instructions:
         parts.append(f"The user's standing instructions:\n{user.personal_instructions}")
     return "\n\n".join(part for part in parts if part)

@@ -87,3 +87,11 @@ def test_photo_of_another_user_is_not_found(account, create_account):
     photo_id = post_photo(create_account()).json["id"]
 
     assert_error(post_message(account, photoIds=[photo_id]), 404, "not_found")
+
+
+def test_assistant_replies_in_the_interface_language_by_default(account, stand_in):
+    account.client.patch("/me", json={"locale": "ja"})
+
+    send_message(account)
+
+    assert "Reply in Japanese" in get_provider_messages(stand_in)[0]["content"]

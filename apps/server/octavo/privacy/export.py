@@ -9,8 +9,7 @@ from typing import IO
 from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile, ZipInfo
 
 from pydantic.alias_generators import to_camel
-from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Table, select
+from sqlalchemy import ColumnElement, Table, Text, func, select
 from sqlalchemy.dialects.postgresql import TSVECTOR
 
 from octavo.database import Base, db, get_utc_now
@@ -54,13 +53,15 @@ def _write_rows(table: Table, condition: ColumnElement[bool], file: IO[bytes]) -
         for column in table.columns
         if column.name not in EXCLUDED_COLUMNS and not isinstance(column.type, TSVECTOR)
     ]
-    query = select(*columns).where(condition)
-    if "created_at" in table.c:
-        query = query.order_by(table.c.created_at)
-    rows = db.session.execute(query.execution_options(yield_per=ROW_BATCH_SIZE)).mappings()
+    rows = select(*columns).where(condition).subquery()
+    # PostgreSQL writes the JSON: converting each value in Python takes most of an export's time.
+    query = select(func.row_to_json(rows.table_valued()).cast(Text))
+    if "createdAt" in rows.c:
+        query = query.order_by(rows.c.createdAt)
+    json_rows = db.session.scalars(query.execution_options(yield_per=ROW_BATCH_SIZE))
     file.write(b"[")
-    for index, row in enumerate(rows):
-        file.write((b",\n" if index else b"\n") + to_json(dict(row), indent=2))
+    for index, json_row in enumerate(json_rows):
+        file.write((b",\n" if index else b"\n") + json_row.encode())
     file.write(b"\n]\n")
     db.session.commit()
 

@@ -84,6 +84,9 @@ def collect_changes(user: User, cursor_text: str) -> SyncResponse:
         )
 
     rows, end = _load_page(cursor, user.revision)
+    quota = get_quota(user)
+    # Release the connection: signing the URLs of a full page takes far longer than its queries.
+    db.session.commit()
     rows["characters"] = [serialize_character(character) for character in rows["characters"]]
     catalog_fingerprint = get_catalog_fingerprint(user.locale)
     if cursor.catalog_fingerprint != catalog_fingerprint:
@@ -101,7 +104,7 @@ def collect_changes(user: User, cursor_text: str) -> SyncResponse:
             "has_more": end < user.revision,
             "is_full_sync": is_full_sync,
             "user": user,
-            "quota": get_quota(user),
+            "quota": quota,
             **rows,
         }
     )

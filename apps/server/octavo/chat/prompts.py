@@ -39,9 +39,7 @@ def _build_instructions(user: User, conversation: Conversation) -> str:
         parts.append(f"Always reply in {LANGUAGE_NAMES[character.language]}.")
     else:
         language = LANGUAGE_NAMES[user.locale]
-        parts.append(
-            f"Reply in {language}, unless the user writes in or asks for another language."
-        )
+        parts.append(f"Reply in {language}, unless the user writes in or asks for another.")
     if user.personal_instructions:
         parts.append(f"The user's standing instructions:\n{user.personal_instructions}")
     return "\n\n".join(part for part in parts if part)

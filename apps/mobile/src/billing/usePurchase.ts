@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { type AppThunk, useAppDispatch } from '../state';
+import { type AppThunk, useAppDispatch, useAsyncAction } from '../state';
 import { type PurchaseOutcome, purchasePlan, restorePurchases } from './transactions';
 
 export type PurchaseStatus = 'idle' | 'purchasing' | 'restoring' | PurchaseOutcome;
@@ -17,6 +17,7 @@ const BUSY_STATUSES: PurchaseStatus[] = ['purchasing', 'restoring', 'succeeded']
 export function usePurchase(onSuccess: () => void): Purchase {
   const dispatch = useAppDispatch();
   const [status, setStatus] = useState<PurchaseStatus>('idle');
+  const { run } = useAsyncAction();
 
   async function runFlow(
     pendingStatus: PurchaseStatus,
@@ -31,7 +32,7 @@ export function usePurchase(onSuccess: () => void): Purchase {
   return {
     status,
     isBusy: BUSY_STATUSES.includes(status),
-    purchase: planId => void runFlow('purchasing', purchasePlan(planId)),
-    restore: () => void runFlow('restoring', restorePurchases()),
+    purchase: planId => run(() => runFlow('purchasing', purchasePlan(planId))),
+    restore: () => run(() => runFlow('restoring', restorePurchases())),
   };
 }

@@ -1,5 +1,5 @@
 import type { Character, CreateCharacterRequest, Photo } from '../api';
-import { countCodePoints } from '../i18n';
+import { isTooLong } from '../i18n';
 
 export const MAX_LENGTHS = { name: 40, persona: 2000, greeting: 300 } as const;
 
@@ -42,9 +42,8 @@ export function findFieldError(
   form: CharacterForm,
   field: TextFieldName
 ): 'required' | 'tooLong' | null {
-  const length = countCodePoints(form[field].trim());
-  if (field === 'name' && length === 0) return 'required';
-  return length > MAX_LENGTHS[field] ? 'tooLong' : null;
+  if (field === 'name' && form.name.trim() === '') return 'required';
+  return isTooLong(form[field], MAX_LENGTHS[field]) ? 'tooLong' : null;
 }
 
 export function isFormValid(form: CharacterForm): boolean {

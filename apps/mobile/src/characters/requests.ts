@@ -1,30 +1,35 @@
+import { shallowEqual } from 'react-redux';
+
 import { api, type Character, type CreateCharacterRequest } from '../api';
-import { callApi, changesReceived, syncNow, type AppThunk } from '../state';
+import { callApi, changesReceived, deleteSyncedRow, type AppThunk } from '../state';
+import { createForm, toRequestFields } from './characterForm';
 
 /** Creates the character, or updates it if `revision`, the one that was edited, is given. */
 export function saveCharacter(
   { id, ...fields }: CreateCharacterRequest,
   revision?: number
-): AppThunk<Promise<Character>> {
+): AppThunk<Promise<void>> {
+  const updateCharacter = (editedRevision: number) =>
+    callApi(api.endpoints.updateCharacter, {
+      id,
+      updateCharacterRequest: { ...fields, revision: editedRevision },
+    });
+
+  function createCharacter(): AppThunk<Promise<Character>> {
+    return async dispatch => {
+      const created = await dispatch(callApi(api.endpoints.createCharacter, { id, ...fields }));
+      // After a lost response the server answers with the fields of the first request.
+      const isCurrent = shallowEqual(toRequestFields(createForm(created)), fields);
+      return isCurrent ? created : dispatch(updateCharacter(created.revision));
+    };
+  }
+
   return async dispatch => {
-    const character = await dispatch(
-      revision === undefined
-        ? callApi(api.endpoints.createCharacter, { id, ...fields })
-        : callApi(api.endpoints.updateCharacter, {
-            id,
-            updateCharacterRequest: { ...fields, revision },
-          })
-    );
-    dispatch(changesReceived({ characters: [character] }));
-    return character;
+    const request = revision === undefined ? createCharacter() : updateCharacter(revision);
+    dispatch(changesReceived({ characters: [await dispatch(request)] }));
   };
 }
 
 export function deleteCharacter(characterId: string): AppThunk<Promise<void>> {
-  return async dispatch => {
-    const tombstone = await dispatch(callApi(api.endpoints.deleteCharacter, characterId));
-    dispatch(changesReceived({ tombstones: [tombstone] }));
-    // The character's conversations now carry its name as their title.
-    await dispatch(syncNow());
-  };
+  return deleteSyncedRow(callApi(api.endpoints.deleteCharacter, characterId));
 }

@@ -2,15 +2,12 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
-import { isHandledError, type Photo } from '../api';
+import { getMaxFileBytes, isHandledError, MAX_FILE_MEGABYTES, type Photo } from '../api';
 import { useErrorMessage } from '../i18n';
 import { useServices, type DeviceFile } from '../native';
 import { uploadFile, useAppDispatch } from '../state';
 import { useLatest } from './useLatest';
 import { usePermission } from './usePermission';
-
-const MAX_PHOTO_MEGABYTES = 25;
-const MAX_PHOTO_BYTES = MAX_PHOTO_MEGABYTES * 1024 * 1024;
 
 export type PhotoSource = 'gallery' | 'camera';
 
@@ -94,9 +91,9 @@ export function usePhotoUpload(onUploaded: (photo: Photo) => void): PhotoUpload 
     if (result.status !== 'picked') return setErrorMessage(t('photos.pickFailed'));
 
     const files = result.photos.slice(0, maxCount);
-    const acceptedFiles = files.filter(file => file.sizeBytes <= MAX_PHOTO_BYTES);
+    const acceptedFiles = files.filter(file => file.sizeBytes <= getMaxFileBytes('photo'));
     if (acceptedFiles.length < files.length)
-      setErrorMessage(t('photos.tooLarge', { max: MAX_PHOTO_MEGABYTES }));
+      setErrorMessage(t('photos.tooLarge', { max: MAX_FILE_MEGABYTES.photo }));
     for (const upload of acceptedFiles.map(enqueueUpload)) await upload();
   }
 

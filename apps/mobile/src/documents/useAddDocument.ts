@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
+import { getMaxFileBytes, MAX_FILE_MEGABYTES } from '../api';
 import { useServices } from '../native';
 import {
   selectIsOffline,
@@ -12,9 +13,6 @@ import {
   useAppSelector,
   useAsyncAction,
 } from '../state';
-
-const MAX_PDF_MEGABYTES = 20;
-const MAX_PDF_BYTES = MAX_PDF_MEGABYTES * 1024 * 1024;
 
 export interface AddDocumentAction {
   /** Opens the file picker, or the Paywall when today's PDFs are used up. */
@@ -35,9 +33,9 @@ export function useAddDocument(onUploadStart: (id: string) => void): AddDocument
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   async function pickAndUpload() {
-    const result = await filePicker.pickFile('pdf', MAX_PDF_BYTES);
+    const result = await filePicker.pickFile('pdf', getMaxFileBytes('pdf'));
     if (result.status === 'tooLarge') {
-      setErrorMessage(t('documents.maxSize', { max: MAX_PDF_MEGABYTES }));
+      setErrorMessage(t('documents.maxSize', { max: MAX_FILE_MEGABYTES.pdf }));
     } else if (result.status === 'failed') {
       setErrorMessage(t('documents.pickFailed'));
     } else if (result.status === 'picked') {

@@ -1,4 +1,4 @@
-export { countDaysSince, type Formatters } from './formatters';
+export { BYTES_PER_MEGABYTE, countDaysSince, type Formatters } from './formatters';
 export { activateLanguage, getActiveLanguage, i18n } from './instance';
 export {
   DEFAULT_LANGUAGE,
@@ -9,6 +9,6 @@ export {
   type LanguageTag,
 } from './languages';
 export { resolveLanguage } from './resolveLanguage';
-export { APP_NAME, countCodePoints, normalizeForSearch, PRO_PLAN_NAME } from './text';
+export { APP_NAME, countCodePoints, isTooLong, normalizeForSearch, PRO_PLAN_NAME } from './text';
 export { useErrorMessage } from './useErrorMessage';
 export { useFormatters } from './useFormatters';

@@ -3,6 +3,11 @@ export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
+/** Ignores surrounding whitespace, which the server trims. */
+export function isTooLong(text: string, maxCodePoints: number): boolean {
+  return countCodePoints(text.trim()) > maxCodePoints;
+}
+
 /** Removes case and accents, so that a search for "francais" matches "Français". */
 export function normalizeForSearch(text: string): string {
   return text

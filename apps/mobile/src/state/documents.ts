@@ -2,8 +2,8 @@ import { addListener } from '@reduxjs/toolkit';
 
 import { api, ApiError, toApiError, type Job } from '../api';
 import type { DeviceFile } from '../native';
-import { changesReceived } from './changes';
 import { ensureAiConsent } from './consent';
+import { deleteSyncedRow } from './deletion';
 import {
   documentUploadChanged,
   documentUploadRemoved,
@@ -49,9 +49,5 @@ export function uploadDocument(id: string, file: DeviceFile): AppThunk<Promise<v
 
 /** Also cancels and refunds a document that is still being processed. */
 export function deleteDocument(id: string): AppThunk<Promise<void>> {
-  return async dispatch => {
-    const tombstone = await dispatch(callApi(api.endpoints.deleteDocument, id));
-    dispatch(changesReceived({ tombstones: [tombstone] }));
-    void dispatch(syncNow());
-  };
+  return deleteSyncedRow(callApi(api.endpoints.deleteDocument, id));
 }

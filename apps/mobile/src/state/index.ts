@@ -5,6 +5,7 @@ export * from './changes';
 export * from './chat';
 export * from './connectivitySlice';
 export * from './consent';
+export * from './deletion';
 export * from './documents';
 export * from './documentUploadsSlice';
 export * from './entities';

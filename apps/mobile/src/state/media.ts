@@ -1,7 +1,7 @@
-import { api, hasErrorCode, type MediaItem } from '../api';
+import { api, type MediaItem } from '../api';
 import { changesReceived } from './changes';
+import { deleteSyncedRow } from './deletion';
 import { callApi } from './requests';
-import { syncNow } from './sync';
 import type { AppThunk } from './thunk';
 
 /** Fetches and stores a media item with fresh signed URLs. */
@@ -14,14 +14,5 @@ export function fetchMediaItem(mediaId: string): AppThunk<Promise<MediaItem>> {
 }
 
 export function deleteMediaItem(mediaId: string): AppThunk<Promise<void>> {
-  return async dispatch => {
-    try {
-      const tombstone = await dispatch(callApi(api.endpoints.deleteMedia, mediaId));
-      dispatch(changesReceived({ tombstones: [tombstone] }));
-    } catch (error) {
-      // Another device has already deleted the item; the sync brings its tombstone.
-      if (!hasErrorCode(error, 'not_found')) throw error;
-    }
-    void dispatch(syncNow());
-  };
+  return deleteSyncedRow(callApi(api.endpoints.deleteMedia, mediaId));
 }

@@ -1,10 +1,10 @@
+import { getMaxFileBytes } from '../../api';
 import type { DeviceFile } from '../../native';
 
 const SECONDS_PER_MINUTE = 60;
 /** Encoders lengthen audio by a fraction of a second, which the server does not charge for. */
 const ENCODER_PADDING_SEC = 0.25;
 
-export const MAX_AUDIO_BYTES = 100 * 1024 * 1024;
 export const MAX_AUDIO_SEC = 60 * SECONDS_PER_MINUTE;
 
 /** Audio that is ready to be sent for transcription. */
@@ -21,6 +21,6 @@ export function calculateCostMinutes(durationSec: number): number {
 }
 
 export function findExceededLimit({ file, durationSec }: AudioSource): 'size' | 'duration' | null {
-  if (file.sizeBytes > MAX_AUDIO_BYTES) return 'size';
+  if (file.sizeBytes > getMaxFileBytes('audio')) return 'size';
   return (durationSec ?? 0) - ENCODER_PADDING_SEC > MAX_AUDIO_SEC ? 'duration' : null;
 }

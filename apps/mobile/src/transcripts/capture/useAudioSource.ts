@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getMaxFileBytes } from '../../api';
 import { useLatest } from '../../device';
 import { useFormatters } from '../../i18n';
 import { useServices, type RecordedAudio } from '../../native';
@@ -10,7 +11,7 @@ import {
   useAppSelector,
   type AudioRecording,
 } from '../../state';
-import { MAX_AUDIO_BYTES, type AudioSource } from './audioSource';
+import type { AudioSource } from './audioSource';
 import { storeAudioRecording } from './recordingStorage';
 
 interface AudioSourceOptions {
@@ -68,7 +69,7 @@ export function useAudioSource({
 
   async function importFile() {
     setErrorMessage(null);
-    const result = await filePicker.pickFile('audio', MAX_AUDIO_BYTES);
+    const result = await filePicker.pickFile('audio', getMaxFileBytes('audio'));
     if (result.status === 'canceled') return;
     if (result.status === 'tooLarge') return setErrorMessage(t('transcribe.tooLarge'));
     if (result.status === 'failed') return setErrorMessage(t('transcribe.pickFailed'));

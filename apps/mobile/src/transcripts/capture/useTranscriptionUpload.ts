@@ -7,10 +7,13 @@ import {
   audioRecordingSubmitted,
   ensureAiConsent,
   mutateJob,
+  paywallRequested,
+  selectRemainingQuota,
   uploadFile,
   useAppDispatch,
+  useAppSelector,
 } from '../../state';
-import type { AudioSource } from './audioSource';
+import { calculateCostMinutes, type AudioSource } from './audioSource';
 
 interface TranscriptionUpload {
   /** The server's measurement once it has reported one, otherwise the phone's. */
@@ -18,6 +21,7 @@ interface TranscriptionUpload {
   /** The sent fraction, or null when nothing is being sent. */
   progress: number | null;
   errorMessage: string | null;
+  /** Opens the Paywall instead when today's minutes are used up. */
   startUpload(maxMinutes?: number): Promise<void>;
   cancelUpload(): void;
 }
@@ -28,6 +32,9 @@ export function useTranscriptionUpload(
 ): TranscriptionUpload {
   const dispatch = useAppDispatch();
   const getErrorMessage = useErrorMessage();
+  const remainingMinutes = useAppSelector(state =>
+    selectRemainingQuota(state, 'transcriptionMinute')
+  );
   // Every attempt sends the same ID, so that a lost response cannot cause a second charge.
   const [jobId] = useState(() => createUuid());
   const [durationSec, setDurationSec] = useState(source.durationSec);
@@ -36,6 +43,10 @@ export function useTranscriptionUpload(
   const abortController = useRef<AbortController>(null);
 
   async function startUpload(maxMinutes?: number) {
+    if (remainingMinutes === 0) {
+      dispatch(paywallRequested({ quotaType: 'transcriptionMinute' }));
+      return;
+    }
     if (!(await dispatch(ensureAiConsent()))) return;
     abortController.current = new AbortController();
     setErrorMessage(null);
@@ -54,7 +65,9 @@ export function useTranscriptionUpload(
     });
     try {
       const job = await dispatch(mutateJob(upload));
-      if (source.audioRecordingId && !maxMinutes) {
+      // The job may stem from an earlier attempt with other `maxMinutes`, so its cost decides.
+      const isComplete = job.quotaCost >= calculateCostMinutes(durationSec ?? Infinity);
+      if (source.audioRecordingId && isComplete) {
         dispatch(audioRecordingSubmitted({ id: source.audioRecordingId, jobId }));
       }
       onSubmitted(job);

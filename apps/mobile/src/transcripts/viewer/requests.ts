@@ -1,5 +1,5 @@
 import { api } from '../../api';
-import { callApi, changesReceived, syncNow, type AppThunk } from '../../state';
+import { callApi, changesReceived, deleteSyncedRow, type AppThunk } from '../../state';
 
 /** Fetches and stores a transcript with a fresh signed URL. */
 export function fetchTranscript(id: string): AppThunk<Promise<void>> {
@@ -19,10 +19,5 @@ export function renameTranscript(id: string, title: string): AppThunk<Promise<vo
 }
 
 export function deleteTranscript(id: string): AppThunk<Promise<void>> {
-  return async dispatch => {
-    const tombstone = await dispatch(callApi(api.endpoints.deleteTranscript, id));
-    dispatch(changesReceived({ tombstones: [tombstone] }));
-    // The job that made the transcript has lost its result.
-    void dispatch(syncNow());
-  };
+  return deleteSyncedRow(callApi(api.endpoints.deleteTranscript, id));
 }

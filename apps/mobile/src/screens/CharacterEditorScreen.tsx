@@ -23,8 +23,11 @@ export function CharacterEditorScreen({ navigation, route }: RootScreenProps<'Ch
   const isFinished = editor.status === 'finished';
 
   useEffect(() => {
-    if (isFinished) navigation.popTo('Characters', { tab: 'mine' });
-  }, [isFinished, navigation]);
+    if (!isFinished) return;
+    // A chat's header leads here through the character's detail, and that chat stays open.
+    if (characterId && navigation.getState().routes.at(-3)?.name === 'Chat') navigation.pop(2);
+    else navigation.popTo('Characters', { tab: 'mine' });
+  }, [characterId, isFinished, navigation]);
 
   return (
     <Screen testID="character-editor-screen">

@@ -1,5 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pencil from 'lucide-react-native/icons/pencil';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CharacterProfile } from '../characters';
@@ -11,7 +13,13 @@ export function CharacterDetailScreen({ navigation, route }: RootScreenProps<'Ch
   const { t } = useTranslation();
   const { characterId } = route.params;
   const character = useAppSelector(state => selectCharacterById(state, characterId));
+  const isDeleted = useAppSelector(state => characterId in state.characters.deletedRevisions);
+  const isFocused = useIsFocused();
   const openChat = (draft?: string) => navigation.navigate('Chat', { characterId, draft });
+
+  useEffect(() => {
+    if (isDeleted && isFocused) navigation.goBack();
+  }, [isDeleted, isFocused, navigation]);
 
   return (
     <Screen testID="character-detail-screen" backdrop={<Glow color="chat" y={0.18} />}>

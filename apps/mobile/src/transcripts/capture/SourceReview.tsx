@@ -110,7 +110,7 @@ export function SourceReview({ source, onSubmitted, onClose }: SourceReviewProps
               ? t('transcribe.submitFirst', { count: remainingMinutes })
               : t('transcribe.submit')
           }
-          isDisabled={isOffline || exceededLimit !== null || remainingMinutes === 0}
+          isDisabled={isOffline || exceededLimit !== null}
           onPress={() => void upload.startUpload(isPartial ? remainingMinutes : undefined)}
         />
         <Button

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_PROMPT_CODE_POINTS } from '../../api';
 import { TextField } from '../../design';
+import { isTooLong } from '../../i18n';
 import {
   generationDraftChanged,
   selectGenerationDrafts,
@@ -9,7 +11,6 @@ import {
   useAppSelector,
   type GenerationTool,
 } from '../../state';
-import { isTooLong, MAX_PROMPT_CODE_POINTS } from './draftRules';
 
 interface PromptFieldProps {
   tool: GenerationTool;

@@ -3,8 +3,9 @@ import Piano from 'lucide-react-native/icons/piano';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Genre } from '../../api';
+import { MAX_LYRICS_CODE_POINTS, type Genre } from '../../api';
 import { Card, Chip, ChipRow, ListRow, Switch, TextField, TintedIcon } from '../../design';
+import { isTooLong } from '../../i18n';
 import {
   generationDraftChanged,
   selectGenerationDrafts,
@@ -12,7 +13,6 @@ import {
   useAppSelector,
   type DraftChanges,
 } from '../../state';
-import { isTooLong, MAX_LYRICS_CODE_POINTS } from './draftRules';
 import { OptionGroup } from './OptionGroup';
 import { PromptField } from './PromptField';
 

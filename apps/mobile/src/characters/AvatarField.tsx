@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MAX_PROMPT_CODE_POINTS } from '../api';
 import { Avatar, Chip, Notice, PromptDialog, radii, spacing, Spinner, useTheme } from '../design';
 import { PhotoImage, PhotoUploadNotice } from '../device';
 import { selectIsOffline, useAppSelector } from '../state';
@@ -12,7 +13,6 @@ import type { CharacterForm } from './characterForm';
 import type { AvatarPicker } from './useAvatarPicker';
 
 const AVATAR_SIZE = 96;
-const MAX_PROMPT_LENGTH = 1000;
 
 interface AvatarFieldProps {
   form: CharacterForm;
@@ -74,7 +74,7 @@ export function AvatarField({ form, picker }: AvatarFieldProps) {
         message={t('characters.avatarCost')}
         label={t('characters.avatarPrompt')}
         initialValue={prompt || form.name}
-        maxCodePoints={MAX_PROMPT_LENGTH}
+        maxCodePoints={MAX_PROMPT_CODE_POINTS.image}
         confirmLabel={t('characters.generateAvatar')}
         onSubmit={handlePromptSubmit}
         onClose={() => setIsPromptVisible(false)}

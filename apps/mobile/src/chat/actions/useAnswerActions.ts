@@ -5,15 +5,13 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
 
-import type { Message } from '../../api';
+import { MAX_PROMPT_CODE_POINTS, type Message } from '../../api';
 import { toolIcons, type IconComponent, type SheetAction } from '../../design';
 import type { RootScreenProps } from '../../navigation/types';
 import { regenerateAnswer, selectIsOffline, useAppDispatch, useAppSelector } from '../../state';
 import { useErrorToast } from '../useErrorToast';
 import { createPrompt } from './createPrompt';
 import type { ReadAloud } from './useReadAloud';
-
-const MAX_PROMPT_CODE_POINTS = { image: 1000, music: 500 };
 
 export interface MessageAction extends SheetAction {
   icon: IconComponent;

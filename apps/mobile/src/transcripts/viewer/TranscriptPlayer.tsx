@@ -4,12 +4,11 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { Transcript } from '../../api';
+import { MAX_WAVEFORM_LEVEL, type Transcript } from '../../api';
 import { Card, IconButton, LeftToRightRow, spacing, Text, Touchable, Waveform } from '../../design';
 import type { RemotePlayback } from '../../device';
 import { useFormatters } from '../../i18n';
 
-const MAX_WAVEFORM_LEVEL = 100;
 const MIN_RATE = 0.5;
 const MAX_RATE = 2;
 const RATE_STEP = 0.5;

@@ -6,13 +6,12 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { MediaItem } from '../../api';
+import { MAX_WAVEFORM_LEVEL, type MediaItem } from '../../api';
 import { IconButton, LeftToRightRow, spacing, Text, Waveform } from '../../design';
 import { LoadFailureNotice, useMediaUrlRefresh, useRemotePlayback } from '../../device';
 import { useFormatters } from '../../i18n';
 
 const SKIP_SEC = 10;
-const MAX_WAVEFORM_LEVEL = 100;
 
 export function SongPlayer({ song }: { song: MediaItem }) {
   const { t } = useTranslation();

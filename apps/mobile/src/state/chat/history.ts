@@ -1,8 +1,7 @@
 import { api } from '../../api';
-import { changesReceived } from '../changes';
+import { deleteSyncedRow } from '../deletion';
 import { selectConversationById } from '../entities';
 import { callApi } from '../requests';
-import { syncNow } from '../sync';
 import type { AppThunk } from '../thunk';
 import { adjacentPageReceived, pageReceived } from './threadsSlice';
 
@@ -26,9 +25,5 @@ export function loadAdjacentMessages(id: string, cursor: string): AppThunk<Promi
 }
 
 export function deleteMessage(id: string): AppThunk<Promise<void>> {
-  return async dispatch => {
-    const tombstone = await dispatch(callApi(api.endpoints.deleteMessage, id));
-    dispatch(changesReceived({ tombstones: [tombstone] }));
-    void dispatch(syncNow());
-  };
+  return deleteSyncedRow(callApi(api.endpoints.deleteMessage, id));
 }

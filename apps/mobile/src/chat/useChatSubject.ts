@@ -49,10 +49,11 @@ export function useChatSubject(params: ChatParams): ChatSubject {
       selectLocalConversations(state).find(({ id }) => id === conversationId)
   );
   const { characterId, documentId = null, transcriptId = null } = conversation ?? params;
-  const character = useAppSelector(state =>
-    characterId === undefined
-      ? selectDefaultCharacter(state)
-      : selectCharacterById(state, characterId)
+  // A new chat whose character has been deleted continues with the default assistant.
+  const character = useAppSelector(
+    state =>
+      selectCharacterById(state, characterId) ??
+      (conversation ? undefined : selectDefaultCharacter(state))
   );
   const isDeleted = useAppSelector(state => conversationId in state.conversations.deletedRevisions);
   const kindWithoutDocument = transcriptId ? 'transcript' : 'chat';

@@ -11,8 +11,14 @@ import {
   useAppSelector,
 } from '../state';
 
-/** Stands in for a list without rows. `children`, its empty state, shows after the first sync. */
-export function SyncedListPlaceholder({ children }: { children: ReactNode }) {
+interface SyncedListPlaceholderProps {
+  /** Replaces the default rows while the first sync runs. */
+  skeleton?: ReactNode;
+  children: ReactNode;
+}
+
+/** Shows the progress or the failure of the first sync, and `children` once it has finished. */
+export function SyncedListPlaceholder({ skeleton, children }: SyncedListPlaceholderProps) {
   const dispatch = useAppDispatch();
   const getErrorMessage = useErrorMessage();
   const hasSynced = useAppSelector(selectHasSynced);
@@ -22,6 +28,7 @@ export function SyncedListPlaceholder({ children }: { children: ReactNode }) {
     return (
       <ErrorState message={getErrorMessage(errorCode)} onRetry={() => void dispatch(syncNow())} />
     );
+  if (skeleton) return skeleton;
   return (
     <View style={styles.skeleton}>
       <SkeletonRows />

@@ -2,15 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, EmptyState, ErrorState, SkeletonRows, Text } from '../design';
-import { useErrorMessage } from '../i18n';
-import {
-  selectHasSynced,
-  selectSyncErrorCode,
-  syncNow,
-  useAppDispatch,
-  useAppSelector,
-} from '../state';
+import { Button, EmptyState, SkeletonRows, Text } from '../design';
+import { SyncedListPlaceholder } from '../device';
 
 interface RecentSectionProps {
   isEmpty: boolean;
@@ -21,10 +14,6 @@ interface RecentSectionProps {
 /** Frames the user's latest results, or shows why there are none. */
 export function RecentSection({ isEmpty, onSeeAll, children }: RecentSectionProps) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
-  const dispatch = useAppDispatch();
-  const hasSynced = useAppSelector(selectHasSynced);
-  const syncErrorCode = useAppSelector(selectSyncErrorCode);
 
   if (!isEmpty) {
     return (
@@ -45,10 +34,10 @@ export function RecentSection({ isEmpty, onSeeAll, children }: RecentSectionProp
       </View>
     );
   }
-  if (hasSynced) return <EmptyState testID="home-empty" message={t('home.empty')} />;
-  if (!syncErrorCode) return <SkeletonRows rowCount={2} />;
   return (
-    <ErrorState message={getErrorMessage(syncErrorCode)} onRetry={() => void dispatch(syncNow())} />
+    <SyncedListPlaceholder skeleton={<SkeletonRows rowCount={2} />}>
+      <EmptyState testID="home-empty" message={t('home.empty')} />
+    </SyncedListPlaceholder>
   );
 }
 

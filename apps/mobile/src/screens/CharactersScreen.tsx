@@ -8,33 +8,15 @@ import {
   CharacterLibrary,
   selectOwnCharacters,
 } from '../characters';
-import {
-  Button,
-  EmptyState,
-  ErrorState,
-  Header,
-  Screen,
-  SegmentedControl,
-  spacing,
-} from '../design';
-import { useErrorMessage } from '../i18n';
+import { Button, EmptyState, Header, Screen, SegmentedControl, spacing } from '../design';
+import { SyncedListPlaceholder } from '../device';
 import type { RootScreenProps } from '../navigation/types';
-import {
-  selectHasSynced,
-  selectSyncErrorCode,
-  syncNow,
-  useAppDispatch,
-  useAppSelector,
-} from '../state';
+import { useAppSelector } from '../state';
 
 const TABS = ['library', 'mine'] as const;
 
 export function CharactersScreen({ navigation, route }: RootScreenProps<'Characters'>) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const getErrorMessage = useErrorMessage();
-  const hasSynced = useAppSelector(selectHasSynced);
-  const syncErrorCode = useAppSelector(selectSyncErrorCode);
   const ownCharacters = useAppSelector(selectOwnCharacters);
   const selectedTab = route.params?.tab ?? 'library';
 
@@ -43,15 +25,6 @@ export function CharactersScreen({ navigation, route }: RootScreenProps<'Charact
     navigation.navigate('CharacterDetail', { characterId });
 
   function renderContent() {
-    if (!hasSynced && syncErrorCode) {
-      return (
-        <ErrorState
-          message={getErrorMessage(syncErrorCode)}
-          onRetry={() => void dispatch(syncNow())}
-        />
-      );
-    }
-    if (!hasSynced) return <CharacterGridSkeleton />;
     if (selectedTab === 'library') return <CharacterLibrary onOpen={openDetail} />;
     if (ownCharacters.length > 0)
       return <CharacterGrid characters={ownCharacters} onOpen={openDetail} />;
@@ -83,7 +56,9 @@ export function CharactersScreen({ navigation, route }: RootScreenProps<'Charact
           onChange={tab => navigation.setParams({ tab })}
         />
       </View>
-      {renderContent()}
+      <SyncedListPlaceholder skeleton={<CharacterGridSkeleton />}>
+        {renderContent()}
+      </SyncedListPlaceholder>
     </Screen>
   );
 }

@@ -1,18 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Job } from '../../api';
-import { ErrorState, Skeleton, spacing } from '../../design';
-import { useErrorMessage } from '../../i18n';
-import {
-  selectHasSynced,
-  selectSyncErrorCode,
-  syncNow,
-  useAppDispatch,
-  useAppSelector,
-} from '../../state';
+import { GridCell, Skeleton, spacing } from '../../design';
+import { SyncedListPlaceholder } from '../../device';
+import { syncNow, useAppDispatch, useAppSelector, useAsyncAction } from '../../state';
 import { ItemTile } from './ItemTile';
 import { LibraryEmptyState } from './LibraryEmptyState';
 import { selectLibraryEntries, type LibraryFilter } from './libraryEntries';
@@ -47,22 +41,15 @@ interface LibraryGridProps {
 
 export function LibraryGrid({ filter, renderJob }: LibraryGridProps) {
   const dispatch = useAppDispatch();
-  const getErrorMessage = useErrorMessage();
   const entries = useAppSelector(state => selectLibraryEntries(state, filter));
-  const hasSynced = useAppSelector(selectHasSynced);
-  const syncErrorCode = useAppSelector(selectSyncErrorCode);
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function handleRefresh() {
-    setIsRefreshing(true);
-    await dispatch(syncNow());
-    setIsRefreshing(false);
-  }
+  const refresh = useAsyncAction();
 
   if (entries.length === 0) {
-    if (hasSynced) return <LibraryEmptyState filter={filter} />;
-    if (syncErrorCode === null || isRefreshing) return <GridSkeleton />;
-    return <ErrorState message={getErrorMessage(syncErrorCode)} onRetry={handleRefresh} />;
+    return (
+      <SyncedListPlaceholder skeleton={<GridSkeleton />}>
+        <LibraryEmptyState filter={filter} />
+      </SyncedListPlaceholder>
+    );
   }
   return (
     <FlashList
@@ -71,6 +58,7 @@ export function LibraryGrid({ filter, renderJob }: LibraryGridProps) {
       testID="library-grid"
       data={entries}
       numColumns={COLUMN_COUNT}
+      CellRendererComponent={GridCell}
       keyExtractor={entry => `${entry.kind}/${entry.row.id}`}
       getItemType={entry => entry.kind}
       renderItem={({ item: entry }) => (
@@ -81,8 +69,8 @@ export function LibraryGrid({ filter, renderJob }: LibraryGridProps) {
       // The default keeps the old first row in place, which hides new items above it.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
-      refreshing={isRefreshing}
-      onRefresh={handleRefresh}
+      refreshing={refresh.isPending}
+      onRefresh={() => refresh.run(() => dispatch(syncNow()))}
     />
   );
 }

@@ -28,6 +28,7 @@ def open_document(path: Path) -> pypdfium2.PdfDocument:
 
 def run_command(command: str, path: Path, numbers: list[int]) -> bytes:
     document = open_document(path)
+    document.init_forms()
     if command == "render":
         return render_page(document, *numbers)
     return json.dumps(extract_pages(document, path, *numbers), ensure_ascii=False).encode()

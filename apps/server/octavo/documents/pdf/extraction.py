@@ -6,6 +6,7 @@ from pathlib import Path
 import pypdfium2
 
 from octavo.documents.pdf.cleanup import clean_pages
+from octavo.documents.pdf.form_fields import read_field_lines
 from octavo.documents.pdf.limits import MAX_PAGE_COUNT, MAX_TEXT_LENGTH, ExitCode, PdfRejectedError
 from octavo.documents.pdf.reading_order import restore_reading_order
 from octavo.documents.pdf.text_page import TextPage
@@ -25,9 +26,10 @@ def extract_pages(
     for page_index in range(start, end):
         with closing(document[page_index]) as page:
             text_page = TextPage(page)
-            text_length += len(text_page.text)
+            field_lines = read_field_lines(page)
+            text_length += len(text_page.text) + sum(map(len, field_lines))
             if text_length > MAX_TEXT_LENGTH // shard_count:
                 raise PdfRejectedError(ExitCode.TOO_LONG)
             text = glyph_resolver.resolve_text(text_page, page_index)
-            raw_pages.append(restore_reading_order(text_page, text))
+            raw_pages.append("\n".join([restore_reading_order(text_page, text), *field_lines]))
     return clean_pages(raw_pages)

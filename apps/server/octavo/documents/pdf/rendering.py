@@ -11,7 +11,6 @@ _JPEG_QUALITY = 85
 
 def render_page(document: pypdfium2.PdfDocument, page_number: int) -> bytes:
     """Return the JPEG image of the 1-based page, with its form fields filled in."""
-    document.init_forms()
     page = document[page_number - 1]
     image = page.render(scale=LONG_SIDE_PIXELS / max(page.get_size())).to_pil()
     output = BytesIO()

@@ -26,7 +26,6 @@ export function PhoneVideoPlayer(props: VideoPlayerProps) {
       ignoreSilentSwitch="ignore"
       style={props.style}
       testID={props.testID}
-      onLoad={() => props.onLoad?.()}
       onError={() => props.onError?.()}
       onPlaybackStateChanged={state => setIsPlaying(state.isPlaying)}
     />

@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { Message } from '../../api';
 import { ActionSheet, ConfirmDialog, type SheetAction } from '../../design';
+import { useErrorToast } from '../../device';
 import { convertToPlainText, useCopyText } from '../../markdown';
 import { deleteMessage, messageDiscarded, useAppDispatch } from '../../state';
 import { isUnsent, type ThreadMessage } from '../thread/buildTurns';
-import { useErrorToast } from '../useErrorToast';
 import { useSelection, type Selection } from '../useSelection';
 import { SelectTextSheet } from './SelectTextSheet';
 import type { AnswerActions } from './useAnswerActions';

@@ -14,6 +14,7 @@ import {
   useTheme,
   type ColorName,
 } from '../../design';
+import { useErrorToast } from '../../device';
 import { useErrorMessage } from '../../i18n';
 import { completeMarkdown, Markdown } from '../../markdown';
 import {
@@ -24,7 +25,6 @@ import {
   useAppSelector,
 } from '../../state';
 import { useCitationRenderer, type CitationSource } from '../citations/useCitationRenderer';
-import { useErrorToast } from '../useErrorToast';
 import { useMenuTrigger } from '../useMenuTrigger';
 
 export function PendingAnswer() {

@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Conversation } from '../../api';
 import { ActionSheet, type SheetAction } from '../../design';
+import { useErrorToast } from '../../device';
 import { LOCAL_REVISION, updateConversation, useAppDispatch } from '../../state';
-import { useErrorToast } from '../useErrorToast';
 import { RenameConversationDialog } from './RenameConversationDialog';
 
 interface ConversationMenuProps {

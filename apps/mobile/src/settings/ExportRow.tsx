@@ -2,13 +2,13 @@ import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, Spinner, useToast } from '../design';
-import { useErrorMessage } from '../i18n';
+import { useErrorToast } from '../device';
 import { useAppDispatch, useAsyncAction } from '../state';
 import { exportAccountData } from './accountActions';
 
 export function ExportRow() {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const showToast = useToast();
   const dispatch = useAppDispatch();
   const { run, isPending } = useAsyncAction();
@@ -17,7 +17,7 @@ export function ExportRow() {
     try {
       if (await dispatch(exportAccountData())) showToast({ message: t('settings.exported') });
     } catch (error) {
-      showToast({ message: getErrorMessage(error) });
+      showError(error);
     }
   }
 

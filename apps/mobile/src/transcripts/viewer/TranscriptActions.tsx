@@ -8,7 +8,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Transcript } from '../../api';
-import { ActionSheet, ConfirmDialog, IconButton, PromptDialog, useToast } from '../../design';
+import { ActionSheet, ConfirmDialog, IconButton, PromptDialog } from '../../design';
+import { useErrorToast } from '../../device';
 import { useErrorMessage } from '../../i18n';
 import { useAppDispatch, useAsyncAction } from '../../state';
 import { deleteTranscript, renameTranscript } from './requests';
@@ -25,16 +26,14 @@ export function TranscriptActions({ transcript, onDeleted }: TranscriptActionsPr
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const getErrorMessage = useErrorMessage();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const rename = useAsyncAction();
   const { isReady, copyTranscript, shareText, shareSubtitles } = useTranscriptExport(transcript);
   const [openModal, setOpenModal] = useState<'menu' | 'rename' | 'delete' | null>(null);
   const closeModal = () => setOpenModal(null);
 
   function handleDelete() {
-    dispatch(deleteTranscript(transcript.id)).then(onDeleted, error =>
-      showToast({ message: getErrorMessage(error) })
-    );
+    dispatch(deleteTranscript(transcript.id)).then(onDeleted, showError);
   }
 
   return (

@@ -6,7 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_PROMPT_CODE_POINTS } from '../api';
-import { Avatar, Chip, Notice, PromptDialog, radii, spacing, Spinner, useTheme } from '../design';
+import {
+  Avatar,
+  Chip,
+  Notice,
+  PromptDialog,
+  radii,
+  spacing,
+  Spinner,
+  useDeferredAction,
+  useTheme,
+} from '../design';
 import { PhotoImage, PhotoUploadNotice } from '../device';
 import { selectIsOffline, useAppSelector } from '../state';
 import type { CharacterForm } from './characterForm';
@@ -25,12 +35,16 @@ export function AvatarField({ form, picker }: AvatarFieldProps) {
   const isOffline = useAppSelector(selectIsOffline);
   const [isPromptVisible, setIsPromptVisible] = useState(false);
   const [prompt, setPrompt] = useState('');
+  const { modalProps, closeAndRun } = useDeferredAction({
+    isVisible: isPromptVisible,
+    onClose: () => setIsPromptVisible(false),
+  });
   const isDisabled = isOffline || picker.isBusy;
 
   function handlePromptSubmit(text: string) {
     setPrompt(text);
-    setIsPromptVisible(false);
-    picker.generateAvatar(text);
+    // The request can open the consent sheet, and iOS presents one modal at a time.
+    closeAndRun(() => picker.generateAvatar(text));
   }
 
   return (
@@ -69,7 +83,7 @@ export function AvatarField({ form, picker }: AvatarFieldProps) {
       <PhotoUploadNotice upload={picker.upload} />
       {picker.errorMessage && <Notice tone="danger" message={picker.errorMessage} />}
       <PromptDialog
-        isVisible={isPromptVisible}
+        {...modalProps}
         title={t('characters.avatarTitle')}
         message={t('characters.avatarCost')}
         label={t('characters.avatarPrompt')}
@@ -77,7 +91,6 @@ export function AvatarField({ form, picker }: AvatarFieldProps) {
         maxCodePoints={MAX_PROMPT_CODE_POINTS.image}
         confirmLabel={t('characters.generateAvatar')}
         onSubmit={handlePromptSubmit}
-        onClose={() => setIsPromptVisible(false)}
       />
     </View>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, FormScrollView, Header, Screen, Text, TextField } from '../design';
-import { countCodePoints, useErrorMessage } from '../i18n';
+import { isTooLong, useErrorMessage } from '../i18n';
 import { DiscardChangesDialog } from '../navigation/DiscardChangesDialog';
 import type { RootScreenProps } from '../navigation/types';
 import {
@@ -31,7 +31,7 @@ export function PersonalInstructionsScreen({
 
   const text = editedText ?? storedText;
   const hasChanges = !isSaved && text.trim() !== storedText;
-  const isTooLong = countCodePoints(text.trim()) > MAX_INSTRUCTIONS_LENGTH;
+  const exceedsLimit = isTooLong(text, MAX_INSTRUCTIONS_LENGTH);
   const requestError = error ? getErrorMessage(error) : null;
 
   // Leaves in the render after the save, when the discard dialog no longer blocks it.
@@ -54,7 +54,7 @@ export function PersonalInstructionsScreen({
           size="small"
           label={t('common.save')}
           isLoading={isPending}
-          isDisabled={!hasChanges || isTooLong || isOffline}
+          isDisabled={!hasChanges || exceedsLimit || isOffline}
           onPress={handleSave}
         />
       </Header>
@@ -68,7 +68,9 @@ export function PersonalInstructionsScreen({
           multiline
           value={text}
           maxCodePoints={MAX_INSTRUCTIONS_LENGTH}
-          error={isTooLong ? t('common.tooLong', { max: MAX_INSTRUCTIONS_LENGTH }) : requestError}
+          error={
+            exceedsLimit ? t('common.tooLong', { max: MAX_INSTRUCTIONS_LENGTH }) : requestError
+          }
           style={styles.input}
           onChangeText={setEditedText}
         />

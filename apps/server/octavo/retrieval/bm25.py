@@ -6,6 +6,7 @@ from collections.abc import Iterable, Sequence
 from io import BytesIO
 
 import numpy as np
+from numpy.typing import NDArray
 
 # The usual BM25 parameters, k1 and b.
 _TERM_SATURATION = 1.2
@@ -15,6 +16,7 @@ _LENGTH_NORMALIZATION = 0.75
 _REPEATED_LOCATION_FACTOR = 0.5
 _CANDIDATE_COUNT = 50
 
+_TERM_BATCH_SIZE = 250
 _POSTING_TYPE = np.dtype([("position", "<u4"), ("location", "<u4"), ("weight", "<f4")])
 _POSTING_ENTRY = struct.Struct("<IIf")
 
@@ -34,13 +36,26 @@ def build_postings(chunks: Iterable[tuple[int, Sequence[str]]]) -> dict[str, byt
     if not entries_by_term:
         return {}
 
+    length_ratios = np.array(lengths) / np.mean(lengths)
+    dampings = _TERM_SATURATION * (1 + _LENGTH_NORMALIZATION * (length_ratios - 1))
+    postings: dict[str, bytes] = {}
+    while entries_by_term:
+        # Removing each batch keeps one copy of the entries in memory.
+        batch_size = min(_TERM_BATCH_SIZE, len(entries_by_term))
+        batch = dict(entries_by_term.popitem() for _ in range(batch_size))
+        postings |= _weigh_entries(batch, dampings)
+    return postings
+
+
+def _weigh_entries(
+    entries_by_term: dict[str, bytearray], dampings: NDArray[np.float64]
+) -> dict[str, bytes]:
+    """Replace each entry's count with its weight. `dampings` has one value for each chunk."""
     entries = np.frombuffer(bytearray().join(entries_by_term.values()), dtype=_POSTING_TYPE)
     chunk_counts = (
         np.array([len(packed) for packed in entries_by_term.values()]) // entries.itemsize
     )
-    rarities = np.log1p((len(lengths) - chunk_counts + 0.5) / (chunk_counts + 0.5))
-    length_ratios = np.array(lengths) / np.mean(lengths)
-    dampings = _TERM_SATURATION * (1 + _LENGTH_NORMALIZATION * (length_ratios - 1))
+    rarities = np.log1p((len(dampings) - chunk_counts + 0.5) / (chunk_counts + 0.5))
     counts = entries["weight"]
     frequencies = counts * (_TERM_SATURATION + 1) / (counts + dampings[entries["position"]])
     entries["weight"] = frequencies * np.repeat(rarities, chunk_counts)

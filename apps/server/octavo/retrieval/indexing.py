@@ -17,7 +17,7 @@ from octavo.search_terms import build_search_terms
 
 _LANGUAGE_SAMPLE_CHUNK_COUNT = 50
 _PASSAGE_BATCH_SIZE = 500
-_POSTING_BATCH_SIZE = 20_000
+_POSTING_BATCH_SIZE = 2_000
 
 _Columns = dict[str, Sequence[object]]
 

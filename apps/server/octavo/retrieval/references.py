@@ -21,7 +21,7 @@ _PAGE_SUFFIX = _build_alternatives(
     "[页頁] ページ 페이지 쪽 oldal sayfa seite страниц сторін σελίδα (?:st|nd|rd|th)\\spage"
 )
 _NUMBER_JOINER = _build_alternatives(", & and y et und e i и")
-_RANGE_JOINER = _build_alternatives("[-–~到至] to a à bis")
+_RANGE_JOINER = _build_alternatives("- – ~ 到 至 to a à bis")
 _NUMBER_RANGE = rf"(?P<range>\d{{1,4}}(?:\s*{_RANGE_JOINER}\s*\d{{1,4}})?)(?!\d)"
 _PAGE_REFERENCE = regex.compile(
     rf"(?<![\p{{Latin}}\p{{Cyrillic}}]){_PAGE_WORD}\.?\s*(?:number|no\.?|#)?\s*"

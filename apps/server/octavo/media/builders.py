@@ -1,10 +1,12 @@
 """Stores generated files and builds their rows, which the caller adds to a transaction."""
 
+import base64
 from io import BytesIO
 from pathlib import Path
 from uuid import UUID
 
 import numpy as np
+import thash
 from PIL import Image
 
 from octavo.audio.decoding import MUSIC_FORMAT, decode_audio
@@ -16,7 +18,6 @@ from octavo.jobs.inputs import AspectRatio, ImageInput, MusicInput, VideoInput
 from octavo.media.images import crop_to_ratio, encode_jpeg, encode_thumbnail
 from octavo.media.models import MediaItem, MediaType
 from octavo.media.songwriting import SongText
-from octavo.media.thumbhash import encode_thumbhash
 from octavo.media.videos import decode_video
 from octavo.providers.music import MAX_SONG_DURATION_SEC
 from octavo.search_terms import build_search_terms
@@ -93,7 +94,7 @@ def add_media_item(item: MediaItem, revision: int) -> None:
 
 def _attach_preview(item: MediaItem, image: Image.Image) -> None:
     item.width, item.height = image.size
-    item.thumbhash = encode_thumbhash(image)
+    item.thumbhash = base64.b64encode(bytes(thash.encode(image))).decode()
     item.thumbnail_key = _store_file(item, "thumbnail.webp", encode_thumbnail(image), "image/webp")
 
 

@@ -16,6 +16,7 @@ from octavo.media.service import get_library_image
 from octavo.revisions import find_owned_row
 from octavo.services import get_services
 from octavo.subprocesses import run_module
+from octavo.uploads import reserve_storage
 
 CONVERSION_TIMEOUT_SECONDS = 30
 MAX_CONCURRENT_CONVERSION_COUNT = 2
@@ -41,7 +42,9 @@ def copy_library_image(user_id: UUID, photo_id: UUID, media_id: UUID) -> Photo:
     item = get_library_image(user_id, media_id)
     db.session.commit()
     with get_services().storage.open_object(item.file_key) as stream:
-        return store_photo(user_id, photo_id, stream.read())
+        jpeg = stream.read()
+    reserve_storage(user_id, len(jpeg))
+    return store_photo(user_id, photo_id, jpeg)
 
 
 def _convert_photo(source_path: Path, output_path: Path) -> None:

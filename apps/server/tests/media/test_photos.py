@@ -1,13 +1,20 @@
 from io import BytesIO
-from uuid import UUID
+from uuid import UUID, uuid4
 
 import pytest
 from PIL import ExifTags, Image
 
 from octavo.database import db
 from octavo.media.photos import release_photos, retain_photos
+from octavo.schemas import BYTES_PER_MB
 from tests.support.assertions import assert_error
-from tests.support.jobs import advance_clock, download_file, list_stored_keys, run_periodic_task
+from tests.support.jobs import (
+    advance_clock,
+    download_file,
+    generate_media,
+    list_stored_keys,
+    run_periodic_task,
+)
 from tests.support.media_files import create_noise_image, encode_image, post_photo
 
 
@@ -51,7 +58,16 @@ def test_truncated_photo_is_damaged(account):
 
 
 def test_photo_over_25_mb_is_refused(account):
-    assert_error(post_photo(account, bytes(25 * 1024 * 1024 + 1)), 413, "file_too_large")
+    assert_error(post_photo(account, bytes(25 * BYTES_PER_MB + 1)), 413, "file_too_large")
+
+
+def test_copy_of_a_library_image_counts_against_the_storage_cap(account, tasks, override_settings):
+    item = generate_media(account, tasks)
+    override_settings(storage_cap_mb=0)
+
+    response = account.client.post(f"/media/{item['id']}/photo", json={"id": uuid4()})
+
+    assert_error(response, 413, "storage_full")
 
 
 def test_repeated_upload_returns_the_first_photo(account):

@@ -2,6 +2,7 @@
 
 import base64
 import json
+import logging
 import re
 from dataclasses import dataclass
 from datetime import UTC, datetime
@@ -30,6 +31,8 @@ _ENTITLED_STATES = {
 # The token becomes a path segment of an authorized request.
 _PURCHASE_TOKEN_PATTERN = re.compile(r"[\w-][\w.-]{0,2047}", re.ASCII)
 _UNIX_EPOCH = datetime.fromtimestamp(0, UTC)
+
+logger = logging.getLogger(__name__)
 
 
 def _parse_purchase(token: str, purchase: dict[str, Any], fetched_at: datetime) -> PurchaseState:
@@ -99,9 +102,12 @@ class PlayStoreClient:
             return None
 
     def acknowledge_purchase(self, state: PurchaseState) -> None:
-        self._call_api(
-            "POST", f"subscriptions/{state.product_id}/tokens/{state.purchase_id}:acknowledge"
-        )
+        path = f"subscriptions/{state.product_id}/tokens/{state.purchase_id}:acknowledge"
+        try:
+            self._call_api("POST", path)
+        except VerificationError as error:
+            # The receipt and the notification race, and either can acknowledge the purchase first.
+            logger.warning("The acknowledgement of a verified purchase was rejected: %s", error)
 
     def _call_api(self, method: str, path: str) -> dict[str, Any]:
         url = f"{self.api_url}/applications/{self.package_name}/purchases/{path}"

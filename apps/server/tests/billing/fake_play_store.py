@@ -21,6 +21,7 @@ class FakePlayStore:
         self.purchases = {}
         self.acknowledged_tokens = []
         self.is_failing = False
+        self.rejects_acknowledgement = False
         self.app = Flask(__name__)
         prefix = f"/applications/{PACKAGE_NAME}/purchases"
         self.app.post("/token")(self._issue_access_token)
@@ -76,5 +77,7 @@ class FakePlayStore:
 
     def _acknowledge_purchase(self, token):
         self._get_purchase(token)
+        if self.rejects_acknowledgement:
+            abort(400)
         self.acknowledged_tokens.append(token)
         return "", 204

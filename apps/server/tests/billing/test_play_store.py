@@ -71,6 +71,13 @@ def test_repeated_receipt_is_acknowledged_once(account, play_store):
     assert play_store.acknowledged_tokens == [TOKEN]
 
 
+def test_rejected_acknowledgement_does_not_fail_a_verified_purchase(account, play_store):
+    play_store.set_purchase(TOKEN)
+    play_store.rejects_acknowledgement = True
+
+    assert send_receipt(account).json["isPro"] is True
+
+
 def test_pending_purchase_is_neither_granted_nor_acknowledged(account, play_store):
     play_store.set_purchase(TOKEN, "PENDING")
 

@@ -15,6 +15,7 @@ from octavo.file_names import get_display_name
 from octavo.jobs.models import Job, JobType
 from octavo.jobs.results import delete_result
 from octavo.jobs.service import JobRequest, cancel_job, find_submitted_job, submit_job
+from octavo.jobs.transitions import lock_job
 from octavo.retrieval.indexing import delete_index
 from octavo.retrieval.sources import Source, SourceKind
 from octavo.revisions import EntityType, Tombstone, find_owned_row
@@ -59,7 +60,17 @@ def remove_document(user_id: UUID, document_id: UUID) -> Tombstone:
     document = find_owned_row(Document, user_id, document_id)
     if document and document.status is DocumentStatus.PROCESSING:
         cancel_job(user_id, document.job_id)
+    elif document and document.status is DocumentStatus.FAILED:
+        _disable_retry(user_id, document.job_id)
     source = Source(user_id, SourceKind.DOCUMENT, document_id)
     return delete_result(
         Document, EntityType.DOCUMENT, user_id, document_id, lambda: delete_index(source)
     )
+
+
+def _disable_retry(user_id: UUID, job_id: UUID) -> None:
+    """A retry needs the PDF. The job is absent once it has expired."""
+    if find_owned_row(Job, user_id, job_id):
+        with lock_job(user_id, job_id) as (job, revision):
+            if job.can_retry:
+                job.error, job.revision = ErrorCode.SOURCE_MISSING, revision

@@ -7,6 +7,7 @@ from dev.sample_pdf import typeset_pdf
 from octavo.documents import parser
 from tests.support.assertions import assert_error
 from tests.support.documents import post_document, process_document
+from tests.support.jobs import download_file
 
 PDF = typeset_pdf([["Tides", "They follow the moon."], ["Winds", "They follow pressure."]])
 
@@ -16,6 +17,10 @@ def pages_path(account, tasks):
     return f"/documents/{process_document(account, tasks, PDF)['id']}/pages"
 
 
+def read_level_range(account, page):
+    return Image.open(BytesIO(download_file(account, page["imageUrl"]))).convert("L").getextrema()
+
+
 def test_page_has_its_text(account, pages_path):
     page = account.client.get(f"{pages_path}/2").json
 
@@ -23,12 +28,19 @@ def test_page_has_its_text(account, pages_path):
     assert page["text"] == "Winds\nThey follow pressure."
 
 
-def test_page_image_shows_dark_text_on_white(account, client, pages_path):
-    image_url = account.client.get(f"{pages_path}/1").json["imageUrl"]
+def test_page_image_shows_dark_text_on_white(account, pages_path):
+    darkest, lightest = read_level_range(account, account.client.get(f"{pages_path}/1").json)
 
-    darkest, lightest = Image.open(BytesIO(client.get(image_url).data)).convert("L").getextrema()
     assert darkest < 20
     assert lightest == 255
+
+
+def test_page_image_shows_the_requested_page(account, tasks):
+    document = process_document(account, tasks, typeset_pdf([["Tides"], [""], ["Winds"]]))
+
+    pages = [account.client.get(f"/documents/{document['id']}/pages/{n}").json for n in (1, 2, 3)]
+
+    assert [read_level_range(account, page)[0] == 255 for page in pages] == [False, True, False]
 
 
 def test_page_is_rendered_once(account, pages_path, monkeypatch):

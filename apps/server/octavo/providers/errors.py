@@ -1,5 +1,3 @@
-from typing import Any
-
 from octavo.errors import ApiError, ErrorCode
 
 REFUSAL_CODES = {"content_filter", "content_policy_violation", "moderation_blocked", "refusal"}
@@ -33,7 +31,7 @@ class ProviderRefusalError(ProviderError):
 
 def get_error_codes(payload: object) -> set[str]:
     """Return every code and type in the `error` object of a provider's JSON `payload`."""
-    error: Any = payload.get("error") if isinstance(payload, dict) else None
+    error = payload.get("error") if isinstance(payload, dict) else None
     if not isinstance(error, dict):
         return set()
     values = [error.get("code"), error.get("type")]

@@ -9,10 +9,10 @@ from octavo.providers.errors import ProviderError, ProviderRefusalError, is_refu
 from octavo.providers.http import download_file, request_json, send_request
 from octavo.providers.media_settings import VideoSettings
 from octavo.providers.payloads import parse_payload
+from octavo.providers.retry import RETRYABLE_STATUS_CODES
 
 MAX_VIDEO_BYTES = 200 * 1024 * 1024
 _FAILED_STATUSES = ("failed", "cancelled", "expired")
-_TRANSIENT_STATUS_CODES = (408, 409, 429)
 
 
 class VideoRender(BaseModel):
@@ -57,7 +57,7 @@ def poll_render(settings: VideoSettings, render_id: str) -> VideoRender:
         # Some services report a failed render with an HTTP error status.
         _raise_if_failed(error.payload)
         status_code = error.status_code
-        if status_code and status_code < 500 and status_code not in _TRANSIENT_STATUS_CODES:
+        if status_code and status_code < 500 and status_code not in RETRYABLE_STATUS_CODES:
             raise
         return VideoRender(id=render_id)
     _raise_if_failed(payload)

@@ -6,11 +6,12 @@ from pydantic import BaseModel
 
 from octavo.accounts.models import User
 from octavo.capabilities import require_capability
-from octavo.jobs.handlers import SLOW_QUEUE, JobContext, JobHandler, JobResult
+from octavo.jobs.handlers import JobContext, JobHandler, JobResult
 from octavo.jobs.models import Job, JobType
 from octavo.quota.models import QuotaType
 from octavo.services import get_services, get_settings
 from octavo.storage import build_row_prefix
+from octavo.task_queue import SLOW_QUEUE
 from octavo.transcripts.builders import (
     build_transcript_source,
     encode_playback_audio,

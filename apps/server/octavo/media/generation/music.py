@@ -2,7 +2,7 @@ from typing import Any
 
 from octavo.accounts.models import User
 from octavo.capabilities import require_capability
-from octavo.jobs.handlers import SLOW_QUEUE, JobContext, JobResult
+from octavo.jobs.handlers import JobContext, JobResult
 from octavo.jobs.inputs import MusicInput
 from octavo.jobs.models import JobType
 from octavo.media.builders import build_song_item
@@ -16,6 +16,7 @@ from octavo.media.songwriting import describe_style, write_song_text
 from octavo.providers.music import generate_song
 from octavo.quota.models import QuotaType
 from octavo.services import get_settings
+from octavo.task_queue import SLOW_QUEUE
 
 
 class MusicHandler(GenerationHandler):

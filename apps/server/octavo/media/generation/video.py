@@ -7,7 +7,7 @@ from PIL import Image, ImageOps
 from octavo.accounts.models import User
 from octavo.capabilities import require_capability
 from octavo.database import get_utc_now
-from octavo.jobs.handlers import SLOW_QUEUE, JobContext, JobResult, PendingResult
+from octavo.jobs.handlers import JobContext, JobResult, PendingResult
 from octavo.jobs.inputs import VideoInput
 from octavo.jobs.models import Job, JobType
 from octavo.media.builders import build_video_item
@@ -23,6 +23,7 @@ from octavo.providers.media_settings import VideoSettings
 from octavo.providers.video import delete_render, download_render, poll_render, start_render
 from octavo.quota.models import QuotaType
 from octavo.services import get_settings
+from octavo.task_queue import SLOW_QUEUE
 
 logger = logging.getLogger(__name__)
 

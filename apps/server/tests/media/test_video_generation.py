@@ -117,6 +117,22 @@ def test_cancel_deletes_the_render_at_the_provider(pro_account, tasks):
     assert videos._renders == {}
 
 
+def test_cancel_during_the_create_request_deletes_the_render(pro_account, tasks, monkeypatch):
+    videos._renders.clear()
+    job = submit_job(pro_account, "video")
+    create_render = videos.Render
+
+    def cancel_and_create_render(*arguments):
+        post_cancel(pro_account, job)
+        return create_render(*arguments)
+
+    monkeypatch.setattr(videos, "Render", cancel_and_create_render)
+    tasks.run_queued()
+
+    assert get_outcome(pro_account, job) == ("canceled", None)
+    assert videos._renders == {}
+
+
 def test_stored_render_is_deleted_at_the_provider(pro_account, tasks):
     videos._renders.clear()
     job = submit_job(pro_account, "video")

@@ -115,6 +115,14 @@ def test_silence_is_refunded_without_a_provider_request(account, tasks, stand_in
     assert (stand_in.list_requests(), list_stored_keys(storage)) == ([], [])
 
 
+def test_cancel_refunds_every_charged_minute(account):
+    job = post_transcript(account, create_audio(61, [])).json
+
+    post_cancel(account, job)
+
+    assert (job["quotaCost"], get_used_quota(account, "transcriptionMinute")) == (2, 0)
+
+
 def test_sound_in_which_the_model_finds_no_words_has_no_speech(account, tasks, monkeypatch):
     monkeypatch.setattr(fake_transcription, "LECTURE_SENTENCES", [" \x00"])
     job = post_transcript(account, create_audio(1)).json

@@ -67,6 +67,14 @@ def test_refund_after_midnight_leaves_the_new_day_unchanged(app, account, charge
         assert get_usage(app, account).image.used == 1
 
 
+def test_refund_leaves_other_quota_types_unchanged(app, account, charge):
+    charge(QuotaType.SONG)
+
+    refund_image(app, account, charge(QuotaType.IMAGE))
+
+    assert get_usage(app, account).song.used == 1
+
+
 def test_refunded_attempts_are_capped_at_three_times_the_limit(app, account, charge):
     for _ in range(15):
         refund_image(app, account, charge(QuotaType.IMAGE))

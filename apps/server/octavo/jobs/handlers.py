@@ -16,8 +16,6 @@ from octavo.providers.transport import AbortSignal
 from octavo.quota.models import QuotaType
 from octavo.task_queue import DEFAULT_QUEUE
 
-SLOW_QUEUE = "slow"
-
 
 @dataclass(frozen=True)
 class JobContext:

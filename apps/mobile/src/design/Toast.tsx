@@ -19,8 +19,8 @@ import { durationsMs, radii, spacing } from './tokens';
 
 const DURATION_MS = 3000;
 const DURATION_WITH_ACTION_MS = 6000;
-/** Clears the tab bar, the chat composer and the viewer's actions. */
-const BOTTOM_OFFSET = 104;
+/** Clears the tab bar with the Generate button, the chat composer and the viewer's actions. */
+const BOTTOM_OFFSET = 164;
 
 export interface ToastOptions {
   message: string;

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { MediaItem } from '../../api';
 import { Chip, ChipRow, toolIcons } from '../../design';
 import type { CreateParams } from '../../navigation/types';
+import { selectJobById, selectMediaItemById, useAppSelector } from '../../state';
 
 /** Opens Create filled in from an image or a video. Nothing is charged until the user submits. */
 export function NextSteps({ item }: { item: MediaItem }) {
@@ -13,6 +14,8 @@ export function NextSteps({ item }: { item: MediaItem }) {
   const navigation = useNavigation();
   const { id: sourceMediaId, prompt } = item;
   const isImage = item.type === 'image';
+  const input = useAppSelector(state => selectJobById(state, item.jobId)?.input);
+  const originalItem = useAppSelector(state => selectMediaItemById(state, input?.sourceMediaId));
 
   function openCreate(params: CreateParams) {
     const aspectRatio = item.aspectRatio ?? undefined;
@@ -46,7 +49,13 @@ export function NextSteps({ item }: { item: MediaItem }) {
         icon={Repeat}
         label={t('media.remix')}
         onPress={() =>
-          openCreate({ tool: isImage ? 'image' : 'video', prompt, style: item.style ?? undefined })
+          openCreate({
+            tool: isImage ? 'image' : 'video',
+            prompt,
+            style: item.style ?? undefined,
+            sourceMediaId: originalItem?.id,
+            sourcePhotoId: input?.photoId ?? undefined,
+          })
         }
       />
     </ChipRow>

@@ -10,6 +10,8 @@ export type CreateParams = {
   aspectRatio?: string;
   style?: string;
   sourceMediaId?: string;
+  /** An uploaded photo to start from, in place of `sourceMediaId`. */
+  sourcePhotoId?: string;
 };
 
 export type ChatParams = {

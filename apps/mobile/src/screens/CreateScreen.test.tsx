@@ -171,6 +171,17 @@ test('Animate shows its cost and submits nothing by itself', async () => {
   expect(getSubmissions()).toEqual([]);
 });
 
+test('a prefilled photo is submitted as the source of an edit', async () => {
+  const testStore = createTestStore();
+  testStore.server.respond('GET /photos/photo-1', PORTRAIT_PHOTO);
+  const params = { tool: 'image', prompt: 'Make it snow', sourcePhotoId: 'photo-1' };
+  const { getSubmissions } = await renderCreate({ testStore, params });
+
+  await press('generate');
+
+  expect(getSubmissions()).toMatchObject([{ type: 'image_edit', input: { photoId: 'photo-1' } }]);
+});
+
 test('Undo restores a draft that a prefilled prompt replaced', async () => {
   const testStore = createTestStore();
   testStore.store.dispatch(generationDraftChanged({ image: { prompt: 'my own idea' } }));

@@ -1,6 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildErrorResponse, buildMediaItem, createTestStore, renderScreen } from '../../test';
+import {
+  buildErrorResponse,
+  buildJob,
+  buildMediaItem,
+  createTestStore,
+  renderScreen,
+} from '../../test';
 import { recordingAdded } from '../state';
 import { MediaViewerScreen } from './MediaViewerScreen';
 
@@ -13,8 +19,8 @@ const SONG = buildMediaItem({
   durationSec: 60,
 });
 
-async function renderViewer(item = buildMediaItem(), { isGalleryBlocked = false } = {}) {
-  const testStore = createTestStore({ data: { media: [item] } });
+async function renderViewer(item = buildMediaItem(), { isGalleryBlocked = false, jobs = [] } = {}) {
+  const testStore = createTestStore({ data: { media: [item], jobs } });
   testStore.server.respond('GET /media/media-1', { ...item, remoteUrl: FRESH_URL });
   if (isGalleryBlocked)
     jest.mocked(testStore.services.permissions.check).mockResolvedValue('blocked');
@@ -117,6 +123,15 @@ test('Remix opens Create with the prompt, shape and style', async () => {
     screen: 'Create',
     params: { prompt: 'red kite over hills', aspectRatio: '4:3', style: 'neon' },
   });
+});
+
+test('Remix of a photo edit keeps the original photo', async () => {
+  const job = buildJob({ type: 'image_edit', input: { ...buildJob().input, photoId: 'photo-1' } });
+  const { getCurrentRoute } = await renderViewer(buildMediaItem(), { jobs: [job] });
+
+  await press('next-remix');
+
+  expect(getCurrentRoute()?.params).toMatchObject({ params: { sourcePhotoId: 'photo-1' } });
 });
 
 test('Use as character avatar opens the editor with the image', async () => {

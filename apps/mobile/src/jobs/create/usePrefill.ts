@@ -1,10 +1,12 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { api, MAX_PROMPT_CODE_POINTS } from '../../api';
 import { useToast } from '../../design';
 import { useLatest } from '../../device';
 import type { CreateParams } from '../../navigation/types';
 import {
+  callApi,
   EMPTY_DRAFTS,
   generationDraftChanged,
   generationToolSelected,
@@ -18,7 +20,6 @@ import {
 } from '../../state';
 import { ASPECT_RATIOS, findClosestAspectRatio, parseAspectRatio } from '../aspectRatios';
 import { truncateText } from '../truncateText';
-import { MAX_PROMPT_CODE_POINTS } from './draftRules';
 import { STYLE_PRESETS } from './stylePresets';
 
 export function hasPrefill(params: CreateParams | undefined): boolean {
@@ -49,6 +50,14 @@ function buildDraft(tool: GenerationTool, params: CreateParams): DraftChanges {
   }
 }
 
+function attachPhoto(tool: GenerationTool, photoId: string): AppThunk<Promise<void>> {
+  return async dispatch => {
+    // Without the photo the form still offers the prompt, and the button to attach another.
+    const photo = await dispatch(callApi(api.endpoints.getPhoto, photoId)).catch(() => null);
+    if (photo) dispatch(generationDraftChanged({ [tool]: { source: { type: 'photo', photo } } }));
+  };
+}
+
 /** Applies `params`, and returns the change that restores an unsubmitted draft that they replaced. */
 function applyParams(params: CreateParams): AppThunk<DraftChanges | null> {
   return (dispatch, getState) => {
@@ -57,6 +66,7 @@ function applyParams(params: CreateParams): AppThunk<DraftChanges | null> {
     dispatch(generationToolSelected(tool));
     if (!hasPrefill(params)) return null;
     dispatch(generationDraftChanged(buildDraft(tool, params)));
+    if (params.sourcePhotoId) void dispatch(attachPhoto(tool, params.sourcePhotoId));
 
     const submittedTexts = selectJobs(getState()).flatMap(({ input }) => [
       input.prompt,

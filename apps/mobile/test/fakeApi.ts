@@ -1,6 +1,6 @@
 import axios, { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
-export interface FakeRequest {
+interface FakeRequest {
   /** The method and the path, such as `POST /jobs`. */
   route: string;
   body: unknown;
@@ -58,5 +58,3 @@ export function createFakeApi() {
     getRequests: (route: string) => requests.filter(request => request.route === route),
   };
 }
-
-export type FakeApi = ReturnType<typeof createFakeApi>;

@@ -24,7 +24,6 @@ export function BrowserVideoPlayer(props: VideoPlayerProps) {
         controls
         playsInline
         style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'contain' }}
-        onLoadedData={() => props.onLoad?.()}
         onError={() => props.onError?.()}
         onPlay={() => setIsPlaying(true)}
         onPause={() => setIsPlaying(false)}

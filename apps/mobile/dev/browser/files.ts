@@ -35,9 +35,9 @@ export async function createBrowserFiles(): Promise<FileService> {
       urisByPath.delete(path);
       await del(path, database);
     },
-    async downloadFile(url, description, headers) {
+    async downloadFile(url, description) {
       try {
-        const response = await fetch(url, { headers });
+        const response = await fetch(url);
         if (response.status !== 200) return { status: 'failed' };
         return writeCacheFile(await response.blob(), description);
       } catch {

@@ -2,7 +2,7 @@ import type { Controls } from './controls';
 import type { DeviceLogEntry } from './deviceLog';
 
 /** What end-to-end tests reach through `window.octavoDev`. */
-export interface TestHandle {
+interface TestHandle {
   updateControls(update: Partial<Controls>): void;
   getDeviceLog(): DeviceLogEntry[];
   /** Acts as the Stop button of the recording notification. */

@@ -6,7 +6,7 @@ import { retryWhileBusy } from './retry';
 const REQUEST_TIMEOUT_MS = 30_000;
 
 /** Connects the client to the app's state, which this layer does not import. */
-export interface ApiClientDelegate {
+interface ApiClientDelegate {
   getToken(): string | null;
   isConnected(): boolean;
   /** Resolves to true when the user has accepted, and the request can be repeated. */

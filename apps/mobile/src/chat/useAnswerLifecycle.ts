@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import type { Message } from '../api';
-import { useLatest } from '../device';
+import { useErrorToast, useLatest } from '../device';
 import { createPreviewText } from '../markdown';
 import { useServices } from '../native';
 import {
@@ -20,7 +20,6 @@ import {
   type RootState,
 } from '../state';
 import type { ReadAloud } from './actions/useReadAloud';
-import { useErrorToast } from './useErrorToast';
 
 function selectDisconnectedAnswer(state: RootState, conversationId: string): Message | undefined {
   return selectThread(state, conversationId).messages.find(

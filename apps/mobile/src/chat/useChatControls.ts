@@ -2,6 +2,7 @@ import { Keyboard } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
 import type { SendMessageRequest } from '../api';
+import { useErrorToast } from '../device';
 import {
   selectAnswerStream,
   selectIsOffline,
@@ -12,7 +13,6 @@ import {
 } from '../state';
 import { isTurnActive, type Turn } from './thread/buildTurns';
 import type { ChatSubject } from './useChatSubject';
-import { useErrorToast } from './useErrorToast';
 
 export type OutgoingMessage = Pick<
   SendMessageRequest,

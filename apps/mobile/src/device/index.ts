@@ -11,6 +11,7 @@ export * from './useAudioPlayback';
 export * from './useAudioRecording';
 export * from './useAwaitedJob';
 export * from './useElapsedSec';
+export * from './useErrorToast';
 export * from './useLatest';
 export * from './useMediaUrlRefresh';
 export * from './usePermission';

@@ -1,6 +1,6 @@
 import { createEmitter, type Services, type Sound } from '../native';
 
-export interface PlaybackState {
+interface PlaybackState {
   status: 'idle' | 'loading' | 'playing' | 'paused' | 'failed';
   uri: string | null;
   positionSec: number;
@@ -8,7 +8,7 @@ export interface PlaybackState {
   rate: number;
 }
 
-export type PlaybackOutcome = 'ended' | 'failed';
+type PlaybackOutcome = 'ended' | 'failed';
 
 const INITIAL_STATE: PlaybackState = {
   status: 'idle',

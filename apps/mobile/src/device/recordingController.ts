@@ -7,7 +7,7 @@ import {
   type Services,
 } from '../native';
 
-export interface RecordingState extends RecordingProgress {
+interface RecordingState extends RecordingProgress {
   status: 'idle' | 'starting' | 'recording' | 'paused' | 'failed';
 }
 

@@ -4,12 +4,10 @@ import { useServices } from '../native';
 import { createPlaybackController } from './playbackController';
 import { useLatest } from './useLatest';
 
-export interface AudioPlaybackOptions {
+interface AudioPlaybackOptions {
   onEnd?: () => void;
   onError?: () => void;
 }
-
-export type AudioPlayback = ReturnType<typeof useAudioPlayback>;
 
 /** Playback state with actions that keep their identity. The sound stops on unmount. */
 export function useAudioPlayback(options: AudioPlaybackOptions = {}) {

@@ -8,7 +8,7 @@ import {
   type PermissionStatus,
 } from '../native';
 
-export interface Permission {
+interface Permission {
   status: PermissionStatus;
   /** The user has refused, or the device lacks the feature. */
   isRefused: boolean;

@@ -27,7 +27,7 @@ export interface Formatters {
 }
 
 /** Counts the local calendar days from `date` to today: 0 for today, 1 for yesterday. */
-export function countDaysSince(date: DateInput): number {
+function countDaysSince(date: DateInput): number {
   const getMidnight = (value: DateInput): number => new Date(value).setHours(0, 0, 0, 0);
   return Math.round((getMidnight(Date.now()) - getMidnight(date)) / MILLISECONDS_PER_DAY);
 }

@@ -1,7 +1,6 @@
-export { BYTES_PER_MEGABYTE, countDaysSince, type Formatters } from './formatters';
+export { BYTES_PER_MEGABYTE } from './formatters';
 export { activateLanguage, getActiveLanguage, i18n } from './instance';
 export {
-  DEFAULT_LANGUAGE,
   findLanguage,
   isRightToLeft,
   type Language,

@@ -2,7 +2,6 @@ export { ActiveJobs } from './ActiveJobs';
 export { CreateForm } from './create/CreateForm';
 export { JobMonitor } from './JobMonitor';
 export { JobProgress } from './JobProgress';
-export { JobRow } from './JobRow';
 export { JobsButton } from './JobsButton';
 export { JobTile } from './JobTile';
 export { JOB_TOOLS } from './jobTools';

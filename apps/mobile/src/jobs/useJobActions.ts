@@ -15,7 +15,7 @@ import {
 /** Receives the job that the server answered with. */
 type JobCallback = (job: Job) => void;
 
-export interface JobActions {
+interface JobActions {
   isDisabled: boolean;
   errorMessage: string | null;
   cancel(onResponse?: JobCallback): void;

@@ -1,7 +1,7 @@
 export type { CitationRenderer } from './components/MarkdownContext';
 export { Markdown } from './components/Markdown';
 export { useCopyText } from './components/useCopyText';
-export type { Citation, CitationNode } from './nodes';
+export type { Citation } from './nodes';
 export { completeMarkdown } from './parser/completeMarkdown';
 export { convertToPlainText, createPreviewText } from './plainText';
 export { detectTextDirection, getDirectionStyle } from './textDirection';

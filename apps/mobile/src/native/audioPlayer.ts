@@ -1,6 +1,6 @@
 import type { DeviceFile } from './files';
 
-export interface PlaybackProgress {
+interface PlaybackProgress {
   positionSec: number;
   durationSec: number;
 }

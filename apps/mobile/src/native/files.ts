@@ -28,16 +28,9 @@ export interface FileService {
   /** Does nothing when the file is already gone. */
   deleteFile(file: StoredFile): Promise<void>;
   /** Downloads to the cache directory. Any status other than 200 is a failure. */
-  downloadFile(
-    url: string,
-    description: FileDescription,
-    headers?: Record<string, string>
-  ): Promise<WriteResult<DeviceFile>>;
-  /** Writes UTF-8 text or bytes to the cache directory. */
-  writeFile(
-    content: string | ArrayBuffer,
-    description: FileDescription
-  ): Promise<WriteResult<DeviceFile>>;
+  downloadFile(url: string, description: FileDescription): Promise<WriteResult<DeviceFile>>;
+  /** Writes UTF-8 text to the cache directory, under a sanitized `description.name`. */
+  writeFile(text: string, description: FileDescription): Promise<WriteResult<DeviceFile>>;
   /** Lets the user save a copy through the system's file dialog. */
   exportFile(file: DeviceFile): Promise<DialogOutcome>;
   appendToFormData(formData: FormData, fieldName: string, file: DeviceFile): Promise<void>;

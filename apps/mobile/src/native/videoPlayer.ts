@@ -8,6 +8,5 @@ export interface VideoPlayerProps {
   shouldLoop?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
-  onLoad?: () => void;
   onError?: () => void;
 }

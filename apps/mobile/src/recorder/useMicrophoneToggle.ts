@@ -6,7 +6,7 @@ import {
   useAppSelector,
 } from '../state';
 
-export interface MicrophoneToggle {
+interface MicrophoneToggle {
   isEnabled: boolean;
   /** The user wants the microphone, but its permission was refused. */
   isPermissionMissing: boolean;

@@ -11,7 +11,7 @@ import {
 
 const MAX_RESULTS_PER_TYPE = 20;
 
-export type CachedTitle = Pick<SearchResult, 'type' | 'id' | 'title' | 'createdAt'>;
+type CachedTitle = Pick<SearchResult, 'type' | 'id' | 'title' | 'createdAt'>;
 
 export const selectCachedTitles = createSelector(
   [selectVisibleConversations, selectDocuments, selectTranscripts, selectMediaItems],

@@ -16,7 +16,7 @@ export type RecorderState =
   | { status: 'saveFailed'; isStorageFull: boolean }
   | { status: 'captureFailed'; reason: 'notStarted' | 'interrupted' };
 
-export type RecorderStatus = RecorderState['status'];
+type RecorderStatus = RecorderState['status'];
 
 /** The states that each state can move to. Any other transition is a late event, and is ignored. */
 const TRANSITIONS: Record<RecorderStatus, RecorderStatus[]> = {

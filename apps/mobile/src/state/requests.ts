@@ -30,7 +30,7 @@ export function callApi<Argument, Result>(
   };
 }
 
-export interface UploadRequest {
+interface UploadRequest {
   url: string;
   file: DeviceFile;
   /** The other form fields, the client-generated `id` among them. */

@@ -1,7 +1,7 @@
 /** The persisted slices by name, in the shape of the release that wrote them. */
 export type StoredSlices = Record<string, unknown>;
 
-export type SnapshotMigration = (slices: StoredSlices) => StoredSlices;
+type SnapshotMigration = (slices: StoredSlices) => StoredSlices;
 
 /**
  * The entry at index N converts format version N to N + 1. Append one whenever a persisted slice

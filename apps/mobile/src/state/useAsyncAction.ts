@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 import { isHandledError } from '../api';
 
-export interface AsyncAction {
+interface AsyncAction {
   /** Runs `action` unless an earlier one is still pending. A failure becomes `error`. */
   run: (action: () => Promise<unknown>) => void;
   isPending: boolean;

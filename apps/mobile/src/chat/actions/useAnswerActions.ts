@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 
 import { MAX_PROMPT_CODE_POINTS, type Message } from '../../api';
 import { toolIcons, type IconComponent, type SheetAction } from '../../design';
+import { useErrorToast } from '../../device';
 import type { RootScreenProps } from '../../navigation/types';
 import { regenerateAnswer, selectIsOffline, useAppDispatch, useAppSelector } from '../../state';
-import { useErrorToast } from '../useErrorToast';
 import { createPrompt } from './createPrompt';
 import type { ReadAloud } from './useReadAloud';
 

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { api, ApiError, type SpeechSegment } from '../../api';
 import { useToast } from '../../design';
-import { useAudioPlayback } from '../../device';
+import { useAudioPlayback, useErrorToast } from '../../device';
 import { callApi, useAppDispatch } from '../../state';
-import { useErrorToast } from '../useErrorToast';
 
 interface Narration {
   messageId: string;

@@ -6,7 +6,7 @@ const SENTENCE_PATTERN = /\S.*?(?:[.!?؟।](?=\s)|[。！？]|$)/g;
 // Scripts without spaces are compared character by character.
 const WORD_PATTERN = /[\u0E00-\u0E7F\u3040-\u9FFF]|[\p{L}\p{M}\p{N}]+/gu;
 
-export interface Excerpt {
+interface Excerpt {
   before: string;
   /** The sentence that supports the claim, or empty when none shares a word with it. */
   match: string;

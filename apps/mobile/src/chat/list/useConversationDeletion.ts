@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { Conversation } from '../../api';
 import { useToast } from '../../design';
+import { useErrorToast } from '../../device';
 import {
   conversationHidden,
   conversationUnhidden,
   deleteConversation,
   useAppDispatch,
 } from '../../state';
-import { useErrorToast } from '../useErrorToast';
 
 /** Returns a function that hides a conversation at once, and deletes it unless Undo is pressed. */
 export function useConversationDeletion(): (conversation: Conversation) => void {

@@ -1,13 +1,6 @@
-import type { CreateJobApiArg } from '../../api';
-import { countCodePoints } from '../../i18n';
+import { MAX_LYRICS_CODE_POINTS, MAX_PROMPT_CODE_POINTS, type CreateJobApiArg } from '../../api';
+import { isTooLong } from '../../i18n';
 import type { GenerationDrafts, GenerationTool, SourceImage } from '../../state';
-
-export const MAX_PROMPT_CODE_POINTS = { image: 1000, video: 1000, music: 500 } as const;
-export const MAX_LYRICS_CODE_POINTS = 3000;
-
-export function isTooLong(text: string, maxCodePoints: number): boolean {
-  return countCodePoints(text.trim()) > maxCodePoints;
-}
 
 export function isDraftValid(tool: GenerationTool, drafts: GenerationDrafts): boolean {
   const { prompt } = drafts[tool];

@@ -2,7 +2,7 @@ import type { Token, Tokens } from 'marked';
 
 import { lexMarkdown } from './lexMarkdown';
 
-export interface FinishedTokens {
+interface FinishedTokens {
   tokens: Token[];
   /** The last token is the first part of a list, whose last item is still open. */
   endsInsideList: boolean;

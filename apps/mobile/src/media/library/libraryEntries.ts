@@ -17,7 +17,7 @@ export type ItemEntry =
   | { kind: 'recording'; type: LibraryType; row: Recording }
   | { kind: 'transcript'; type: LibraryType; row: Transcript };
 
-export type LibraryEntry = ItemEntry | { kind: 'job'; type: LibraryType; row: Job };
+type LibraryEntry = ItemEntry | { kind: 'job'; type: LibraryType; row: Job };
 
 /** The type of each job's result. A PDF is listed in Documents instead. */
 const RESULT_TYPES: Record<Job['type'], LibraryType | null> = {

@@ -13,7 +13,7 @@ const EXTENSIONS: Record<string, string> = {
   'audio/mp4': 'm4a',
 };
 
-export function buildFileName({ title, prompt, mimeType }: MediaItem): string {
+function buildFileName({ title, prompt, mimeType }: MediaItem): string {
   const words = (title ?? prompt).replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ').trim();
   const stem = Array.from(words).slice(0, MAX_NAME_CODE_POINTS).join('').trim() || 'Octavo';
   return `${stem}.${EXTENSIONS[mimeType] ?? mimeType.split('/')[1]}`;

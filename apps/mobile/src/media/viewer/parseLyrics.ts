@@ -1,4 +1,4 @@
-export interface LyricsSection {
+interface LyricsSection {
   /** The text of a tag such as "[Chorus]". */
   label: string | null;
   lines: string[];

@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isHandledError } from '../../api';
 import { useToast } from '../../design';
-import { usePermission } from '../../device';
-import { useErrorMessage } from '../../i18n';
+import { useErrorToast, usePermission } from '../../device';
 import { useServices, type DeviceFile } from '../../native';
 import {
   deleteMediaItem,
@@ -28,7 +26,7 @@ const OUTCOME_MESSAGES = {
 
 type Outcome = keyof typeof OUTCOME_MESSAGES;
 
-export interface MediaActions {
+interface MediaActions {
   pendingAction: ActionName | null;
   canSave: boolean;
   shareItem(): Promise<void>;
@@ -42,7 +40,7 @@ export function useMediaActions(item: ViewerItem): MediaActions {
   const { files, gallery, share, permissions } = useServices();
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const galleryPermission = usePermission('gallery');
   const [pendingAction, setPendingAction] = useState<ActionName | null>(null);
   const settingsAction = {
@@ -61,7 +59,7 @@ export function useMediaActions(item: ViewerItem): MediaActions {
           action: outcome === 'denied' ? settingsAction : undefined,
         });
     } catch (error) {
-      if (!isHandledError(error)) showToast({ message: getErrorMessage(error) });
+      showError(error);
     } finally {
       setPendingAction(null);
     }

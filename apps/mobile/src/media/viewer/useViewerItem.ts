@@ -9,7 +9,7 @@ import {
 } from '../../state';
 import type { ViewerItem } from './mediaFiles';
 
-export interface ViewerItemState {
+interface ViewerItemState {
   item: ViewerItem | undefined;
   /** The item was shown and has since been deleted, here or on another device. */
   isDeleted: boolean;

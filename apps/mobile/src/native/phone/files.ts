@@ -1,6 +1,5 @@
 import * as fileSystem from '@dr.pogodin/react-native-fs';
 import { errorCodes, saveDocuments } from '@react-native-documents/picker';
-import { fromByteArray } from 'base64-js';
 import { Image } from 'expo-image';
 
 import type { DeviceFile, FileDescription, FileService, WriteResult } from '../files';
@@ -56,19 +55,15 @@ export const files: FileService = {
 
   deleteFile: ({ path }) => deletePath(`${STORAGE_DIRECTORY}/${path}`),
 
-  downloadFile: (url, description, headers) =>
+  downloadFile: (url, description) =>
     writeCacheFile(description, async path => {
-      const download = fileSystem.downloadFile({ fromUrl: url, toFile: path, headers });
+      const download = fileSystem.downloadFile({ fromUrl: url, toFile: path });
       const { statusCode } = await download.promise;
       if (statusCode !== 200) throw new Error(`statusCode must be 200, got ${statusCode}`);
     }),
 
-  writeFile: (content, description) =>
-    writeCacheFile(description, path =>
-      typeof content === 'string'
-        ? fileSystem.writeFile(path, content, 'utf8')
-        : fileSystem.writeFile(path, fromByteArray(new Uint8Array(content)), 'base64')
-    ),
+  writeFile: (text, description) =>
+    writeCacheFile(description, path => fileSystem.writeFile(path, text, 'utf8')),
 
   async exportFile({ uri, name, mimeType }) {
     try {

@@ -9,7 +9,7 @@ import {
   sendFailed,
 } from './actions';
 
-export interface AnswerStream {
+interface AnswerStream {
   text: string;
   progress: ProgressEvent | null;
   isConnected: boolean;

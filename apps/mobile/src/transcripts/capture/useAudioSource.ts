@@ -21,7 +21,7 @@ interface AudioSourceOptions {
   shouldPick?: boolean;
 }
 
-export interface AudioSourceSelection {
+interface AudioSourceSelection {
   source: AudioSource | null;
   errorMessage: string | null;
   importFile(): Promise<void>;

@@ -14,10 +14,6 @@ interface TranscriptExport {
   shareSubtitles(): Promise<void>;
 }
 
-const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|]/g;
-/** File systems allow 255 bytes, and a character takes up to four. */
-const MAX_FILE_NAME_CODE_POINTS = 60;
-
 export function useTranscriptExport({ id, title }: Transcript): TranscriptExport {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
@@ -40,11 +36,8 @@ export function useTranscriptExport({ id, title }: Transcript): TranscriptExport
       );
     },
     async shareSubtitles() {
-      const baseName = [...title.replace(RESERVED_FILE_NAME_CHARACTERS, '-')]
-        .slice(0, MAX_FILE_NAME_CODE_POINTS)
-        .join('');
       const result = await files.writeFile(formatSubtitles(segments), {
-        name: `${baseName}.srt`,
+        name: `${title}.srt`,
         mimeType: 'application/x-subrip',
       });
       reportOutcome(result.status === 'written' ? await share.shareFile(result.file) : 'failed');

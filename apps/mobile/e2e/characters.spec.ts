@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import type { Character } from '../src/api';
 import { expect, test, type Account, type Backend } from './support';
 import { openNewCharacter, saveCharacter } from './support/characters';
@@ -10,6 +12,18 @@ async function listOwnCharacters(backend: Backend, account: Account) {
     '/sync'
   );
   return characters.filter(character => !character.isBuiltIn);
+}
+
+/** Creates a character, chats with it, and opens its editor through the chat's header. */
+async function openEditorFromChat(page: Page, name: string): Promise<void> {
+  await openNewCharacter(page);
+  await saveCharacter(page, name);
+  await page.getByTestId('character-card').click();
+  await page.getByTestId('character-chat').click();
+  await sendMessage(page, 'Where are we heading?');
+  await waitForAnswer(page);
+  await page.getByTestId('chat-screen').getByRole('heading', { name }).click();
+  await page.getByTestId('character-edit').filter({ visible: true }).click();
 }
 
 test('acceptance check 9: an empty name shows an inline error and saves nothing', async ({
@@ -30,17 +44,11 @@ test('acceptance check 10: the chat of a deleted character keeps its name as the
   page,
 }) => {
   await app.signIn();
-  await openNewCharacter(page);
-  await saveCharacter(page, 'Captain Orion');
-  await page.getByTestId('character-card').click();
-  await page.getByTestId('character-chat').click();
-  await sendMessage(page, 'Where are we heading?');
-  await waitForAnswer(page);
+  await openEditorFromChat(page, 'Captain Orion');
 
-  await page.getByTestId('chat-screen').getByRole('heading', { name: 'Captain Orion' }).click();
-  await page.getByTestId('character-edit').filter({ visible: true }).click();
   await page.getByTestId('character-delete').click();
   await page.getByTestId('dialog-confirm').click();
+  await page.getByTestId('chat-screen').getByTestId('header-back').click();
   await page.getByTestId('characters-screen').getByTestId('header-back').click();
   await page.getByTestId('tab-ChatList').click();
   await getConversationRow(page, 'Captain Orion').filter({ visible: true }).click();
@@ -48,6 +56,21 @@ test('acceptance check 10: the chat of a deleted character keeps its name as the
   const chat = page.getByTestId('chat-screen');
   await expect(chat.getByRole('heading', { name: 'Captain Orion' })).toBeVisible();
   await expect(chat.getByTestId('question')).toContainText('Where are we heading?');
+});
+
+test('saving a character that was opened from a chat returns to that chat', async ({
+  app,
+  page,
+}) => {
+  await app.signIn();
+  await openEditorFromChat(page, 'Captain Orion');
+
+  await page.getByTestId('character-name').fill('Admiral Orion');
+  await page.getByTestId('character-save').click();
+
+  const chat = page.getByTestId('chat-screen');
+  await expect(chat.getByRole('heading', { name: 'Admiral Orion' })).toBeVisible();
+  await expect(chat.getByTestId('question')).toBeVisible();
 });
 
 test('a generated avatar is saved with the character and costs one image', async ({

@@ -1,9 +1,17 @@
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 import '../src/i18n';
 
 // The default of one second is too short on a busy CI machine.
 configure({ asyncUtilTimeout: 10_000 });
+
+// The library's own cleanup yields first, which lets an animation update the tree outside `act`.
+afterEach(cleanupAsync);
+
+// react-native-modal reads `InteractionManager`, whose getter logs a deprecation warning.
+Object.defineProperty(jest.requireActual('react-native'), 'InteractionManager', {
+  get: () => jest.requireActual('react-native/Libraries/Interaction/InteractionManager').default,
+});
 
 jest.mock('expo-image', () => {
   const { Image } = jest.requireActual('react-native');

@@ -34,7 +34,7 @@ test('a name of 41 characters shows the limit', async () => {
 
 test('a name of 40 emoji is within the limit', async () => {
   const { server, getCurrentRoute } = await renderEditor();
-  server.respond('POST /characters', character);
+  server.respond('POST /characters', ({ body }) => ({ ...character, ...body }));
   saveWithName('🚀'.repeat(40));
 
   await waitFor(() => expect(getCurrentRoute().name).toBe('Characters'));
@@ -49,16 +49,29 @@ test('a failed save keeps the typed name', async () => {
   expect(screen.getByTestId('character-name')).toHaveDisplayValue('Orion');
 });
 
+test('an edit after a lost response updates the character that was created', async () => {
+  const { server, getCurrentRoute } = await renderEditor();
+  server.respond('POST /characters', buildErrorResponse(500, 'internal_error'), character);
+  saveWithName(character.name);
+  await screen.findByTestId('character-error');
+  const route = `PUT /characters/${server.getRequests('POST /characters')[0].body.id}`;
+  server.respond(route, character);
+
+  saveWithName('Orion');
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe('Characters'));
+  expect(server.getRequests(route)).toMatchObject([{ body: { name: 'Orion', revision: 3 } }]);
+});
+
 test('saving again after a conflict replaces the newer revision', async () => {
-  const { server } = await renderEditor({ characterId: character.id });
+  const { server, getCurrentRoute } = await renderEditor({ characterId: character.id });
   server.respond(updateRoute, buildErrorResponse(409, 'conflict', { revision: 8 }), character);
   saveWithName('Orion');
   await screen.findByText(/changed on another device/);
   saveWithName('Orion');
 
-  await waitFor(() =>
-    expect(server.getRequests(updateRoute).map(({ body }) => body.revision)).toEqual([3, 8])
-  );
+  await waitFor(() => expect(getCurrentRoute().name).toBe('Characters'));
+  expect(server.getRequests(updateRoute).map(({ body }) => body.revision)).toEqual([3, 8]);
 });
 
 test('leaving with unsaved changes asks first', async () => {

@@ -158,6 +158,34 @@ test('Make a song opens Create with the answer cut to the prompt limit', async (
   await waitFor(() => expect(getCurrentRoute().params).toEqual(expectedParams));
 });
 
+test('Report sends the answer with the chosen reason', async () => {
+  const { server } = await renderChat();
+  server.respond('POST /reports', {});
+
+  fireEvent.press(screen.getByTestId('answer-report'));
+  fireEvent.press(await screen.findByTestId('report-inaccurate'));
+  fireEvent.press(screen.getByTestId('report-send'));
+
+  await screen.findByTestId('toast');
+  expect(server.getRequests('POST /reports')).toMatchObject([
+    { body: { targetType: 'message', targetId: 'answer-1', reason: 'inaccurate' } },
+  ]);
+});
+
+test.each([
+  ['attach-pdf', 'Documents'],
+  ['attach-audio', 'Transcribe'],
+])('the plus menu entry %s opens %s with its file picker', async (testId, name) => {
+  const { getCurrentRoute } = await renderChat();
+
+  fireEvent.press(screen.getByTestId('composer-attach'));
+  fireEvent.press(await screen.findByTestId(testId));
+
+  await waitFor(() =>
+    expect(getCurrentRoute()).toMatchObject({ name, params: { shouldPick: true } })
+  );
+});
+
 test('a stopped answer shows no unfinished Markdown', async () => {
   await renderChat(
     createChatStore({ answer: buildAnswer({ status: 'stopped', content: 'Air **scat' }) })

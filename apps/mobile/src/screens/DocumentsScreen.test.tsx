@@ -119,16 +119,26 @@ test('retries the job of a document that failed for a transient reason', async (
 });
 
 describe('deletion', () => {
+  const TOMBSTONE = { type: 'document', id: ID, revision: 2 } as const;
+
   async function deleteReadyDocument(response: unknown) {
     const { server } = renderDocuments({ data: { documents: [{ ...DOCUMENT, status: 'ready' }] } });
     server.respond(`DELETE /documents/${ID}`, response);
     fireEvent.press(screen.getByRole('button', { name: 'More' }));
     fireEvent.press(await screen.findByTestId('document-delete'));
     fireEvent.press(await screen.findByTestId('dialog-confirm'));
+    return { server };
   }
 
   test('removes the document after confirmation', async () => {
-    await deleteReadyDocument({ type: 'document', id: ID, revision: 2 });
+    await deleteReadyDocument(TOMBSTONE);
+
+    expect(await screen.findByTestId('documents-empty')).toBeOnTheScreen();
+  });
+
+  test('reports no failure for a document that another device has deleted', async () => {
+    const { server } = await deleteReadyDocument(buildErrorResponse(404, 'not_found'));
+    server.respond('GET /sync', buildSyncPage({ tombstones: [TOMBSTONE] }));
 
     expect(await screen.findByTestId('documents-empty')).toBeOnTheScreen();
   });

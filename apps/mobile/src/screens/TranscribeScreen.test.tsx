@@ -4,10 +4,16 @@ import {
   buildDeviceFile,
   buildErrorResponse,
   buildJob,
+  buildQuota,
   createTestStore,
   renderScreen,
 } from '../../test';
-import { audioRecordingAdded, changesReceived, selectAudioRecordings } from '../state';
+import {
+  audioRecordingAdded,
+  changesReceived,
+  selectAudioRecordings,
+  selectPaywallRequest,
+} from '../state';
 import { TranscribeScreen } from './TranscribeScreen';
 
 const recording = {
@@ -18,8 +24,8 @@ const recording = {
   jobId: null,
 };
 
-async function importAudio(durationSec) {
-  const result = renderScreen(TranscribeScreen);
+async function importAudio(durationSec, data = {}) {
+  const result = renderScreen(TranscribeScreen, { data });
   result.services.filePicker.pickFile.mockResolvedValue({
     status: 'picked',
     file: buildDeviceFile(),
@@ -47,6 +53,14 @@ test('audio longer than the remaining quota offers its first minutes', async () 
   await importAudio(25 * 60);
 
   expect(screen.getByText('Transcribe the first 10 minutes')).toBeEnabled();
+});
+
+test('Transcribe opens the Paywall when no minute is left', async () => {
+  const { store } = await importAudio(60, { quota: buildQuota({ transcriptionMinute: 10 }) });
+
+  fireEvent.press(screen.getByTestId('transcribe-submit'));
+
+  expect(selectPaywallRequest(store.getState())).toEqual({ quotaType: 'transcriptionMinute' });
 });
 
 test('audio over 60 minutes cannot be submitted', async () => {
@@ -85,6 +99,20 @@ test('a failed upload keeps the recording on the device', async () => {
 
   await screen.findByTestId('transcribe-error');
   expect(selectAudioRecordings(store.getState())).toEqual([recording]);
+});
+
+test.each([
+  ['links a recording to a job that covers it', 2, expect.any(String)],
+  ['keeps a recording apart from a job that covers only its start', 1, null],
+])('%s', async (_title, quotaCost, jobId) => {
+  const { server, store, getCurrentRoute } = renderWithRecording();
+  server.respond('POST /transcripts', buildJob({ type: 'transcription', quotaCost }));
+  fireEvent.press(await screen.findByTestId('device-recording'));
+
+  fireEvent.press(screen.getByTestId('transcribe-submit'));
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe('JobProgress'));
+  expect(selectAudioRecordings(store.getState())).toMatchObject([{ jobId }]);
 });
 
 test('a recording is deleted from the device once its transcript exists', async () => {

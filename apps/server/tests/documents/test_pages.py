@@ -67,3 +67,12 @@ def test_page_of_a_processing_document_is_not_ready(account):
     document_id = post_document(account, PDF).json["id"]
 
     assert_error(account.client.get(f"/documents/{document_id}/pages/1"), 409, "document_not_ready")
+
+
+def test_upload_with_the_same_id_leaves_the_pages_of_another_user(account, create_account, tasks):
+    document_id = process_document(account, tasks, PDF)["id"]
+
+    process_document(create_account(), tasks, typeset_pdf([["Other"]]), document_id=document_id)
+
+    page = account.client.get(f"/documents/{document_id}/pages/1").json
+    assert page["text"] == "Tides\nThey follow the moon."

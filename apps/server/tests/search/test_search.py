@@ -1,4 +1,3 @@
-import uuid
 from datetime import UTC, datetime, timedelta
 
 import pytest
@@ -10,6 +9,7 @@ from octavo.media.models import MediaItem, MediaType
 from octavo.search.queries import RECENT_MESSAGE_COUNT, RESULT_LIMIT
 from octavo.search_terms import build_search_terms
 from tests.support.assertions import assert_field_error
+from tests.support.chat import send_message
 from tests.support.documents import insert_document, insert_transcript
 
 
@@ -23,12 +23,6 @@ def read_highlights(result, field="snippet"):
     units = result[field].encode("utf-16-le")
     ranges = result[f"{field}Highlights"]
     return [units[2 * item["start"] : 2 * item["end"]].decode("utf-16-le") for item in ranges]
-
-
-def send_message(account, content):
-    body = {"conversationId": str(uuid.uuid4()), "messageId": str(uuid.uuid4()), "content": content}
-    assert "event: end" in account.client.post("/chat", json=body).text
-    return body
 
 
 @pytest.fixture
@@ -55,8 +49,8 @@ def test_message_result_names_its_conversation_and_message(account):
 
     locations = [(item["id"], item["messageId"]) for item in search(account, "puffins")]
 
-    assert locations[0] == (sent["conversationId"], None)
-    assert (sent["conversationId"], sent["messageId"]) in locations
+    assert locations[0] == (sent.conversation_id, None)
+    assert (sent.conversation_id, sent.start["question"]["id"]) in locations
 
 
 def test_snippet_of_an_answer_has_no_markdown(account):
@@ -104,6 +98,9 @@ def test_song_is_found_by_prompt_and_lyrics(account, insert_song, query, expecte
         ("🌊🌊 photosynthesis", "photosyn", ["photosyn"]),
         ("İstanbul ılık", "istanbul ILIK", ["İstanbul", "ılık"]),
         ("هذا كِتَابٌ جديد", "كتاب", ["كِتَابٌ"]),
+        ("From 1990–1995 on", "1990-1995", ["1990–1995"]),
+        ("Le cœur bat", "coeur", ["cœur"]),
+        ("Це пʼять", "п'ять", ["пʼять"]),
         ("开源软件政策", "软件", ["软件"]),
         ("开源软件政策", "策", ["策"]),
         ("東京タワーに行く", "タワー", ["タワー"]),
@@ -146,7 +143,7 @@ def test_snippet_of_a_long_text_shows_the_match(account):
 
 @pytest.mark.parametrize("newer_message_count", [0, RECENT_MESSAGE_COUNT])
 def test_newest_matching_messages_are_returned(account, session, newer_message_count):
-    conversation_id = send_message(account, "Hello")["conversationId"]
+    conversation_id = send_message(account, "Hello").conversation_id
     matching_texts = [f"Puffin {number}" for number in range(RESULT_LIMIT + 5)]
     session.add_all(
         Message(
@@ -188,7 +185,7 @@ def test_content_of_a_user_with_the_same_index_prefix_is_not_found(create_accoun
 
 def test_deleted_content_is_not_found(account):
     paths = [
-        f"/conversations/{send_message(account, 'Puffins')['conversationId']}",
+        f"/conversations/{send_message(account, 'Puffins').conversation_id}",
         f"/documents/{insert_document(account, ['Puffins'])}",
         f"/transcripts/{insert_transcript(account, {0: 'Puffins'})}",
     ]

@@ -28,7 +28,7 @@ _OPTIONAL_MARK = regex.compile(
 # ASCII needs only `lower`, and folding leaves the common Han characters unchanged.
 _FOLDABLE_RUN = re.compile(r"[^\x00-\x7f\u4e00-\u9fff][^a-zA-Z\u4e00-\u9fff]*")
 # Variants that have no Unicode decomposition.
-_CHARACTER_VARIANTS = {
+_CHARACTER_VARIANTS: dict[int, int | str] = {
     **str.maketrans("øłđıħىیکة‘’‚ʼ“”„‐‒–—−", "oldihييكه''''\"\"\"-----"),
     **str.maketrans({"œ": "oe", "æ": "ae"}),
 }

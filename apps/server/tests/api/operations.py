@@ -50,10 +50,6 @@ class Operation:
         return self.path.split("/")[1]
 
     @property
-    def is_authenticated(self):
-        return "security" in self.definition
-
-    @property
     def content(self):
         return self.definition.get("requestBody", {}).get("content", {})
 

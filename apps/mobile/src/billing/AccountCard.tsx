@@ -25,7 +25,7 @@ export function AccountCard({ onGetPro }: { onGetPro: () => void }) {
     <Card testID="account-card" style={styles.card}>
       <Avatar icon={User} gradient="sky" />
       <View style={styles.texts}>
-        <Text font="semibold" numberOfLines={1} ellipsizeMode="middle">
+        <Text font="semibold" numberOfLines={1} hasOwnDirection ellipsizeMode="middle">
           {email ?? APP_NAME}
         </Text>
         <Text variant="secondary" color="textMuted">

@@ -64,11 +64,11 @@ export function PurchaseFooter({ plan, purchase }: { plan: Plan | undefined; pur
 const styles = StyleSheet.create({
   links: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'center',
     columnGap: spacing.lg,
     marginTop: -18,
     marginBottom: -spacing.md,
   },
-  link: { paddingVertical: 14 },
+  link: { flexShrink: 1, paddingVertical: 14, textAlign: 'center' },
 });

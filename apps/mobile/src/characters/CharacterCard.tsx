@@ -9,6 +9,7 @@ import {
   spacing,
   Text,
   Touchable,
+  useIsCompact,
   useTheme,
 } from '../design';
 import { CharacterAvatar } from '../device';
@@ -20,11 +21,16 @@ interface CharacterCardProps {
 
 export function CharacterCard({ character, onPress }: CharacterCardProps) {
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
   const [, tint] = avatarGradients[character.avatarColor];
   return (
     <Touchable
       testID="character-card"
-      style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.border }]}
+      style={[
+        styles.card,
+        isCompact && styles.compactCard,
+        { backgroundColor: colors.surface, borderColor: colors.border },
+      ]}
       onPress={onPress}
     >
       <LinearGradient
@@ -33,12 +39,12 @@ export function CharacterCard({ character, onPress }: CharacterCardProps) {
         end={{ x: 0.6, y: 0.75 }}
         style={StyleSheet.absoluteFill}
       />
-      <CharacterAvatar character={character} size={68} />
-      <View style={styles.texts}>
-        <Text font="bold" numberOfLines={2}>
+      <CharacterAvatar character={character} size={isCompact ? 52 : 68} />
+      <View style={[styles.texts, isCompact && styles.compactTexts]}>
+        <Text font="bold" numberOfLines={2} hasOwnDirection>
           {character.name}
         </Text>
-        <Text variant="secondary" color="textMuted" numberOfLines={3}>
+        <Text variant="secondary" color="textMuted" numberOfLines={3} hasOwnDirection>
           {character.description || character.persona}
         </Text>
       </View>
@@ -56,5 +62,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     overflow: 'hidden',
   },
+  compactCard: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { gap: spacing.xs },
+  compactTexts: { flex: 1, gap: 0 },
 });

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
 import type { Character } from '../api';
-import { radii, Skeleton, spacing } from '../design';
+import { GridCell, radii, Skeleton, spacing, useIsCompact } from '../design';
 import { CharacterCard } from './CharacterCard';
 
 const CELL_PADDING = spacing.md / 2;
@@ -14,10 +14,12 @@ interface CharacterGridProps {
 }
 
 export function CharacterGrid({ characters, onOpen }: CharacterGridProps) {
+  const isCompact = useIsCompact();
   return (
     <FlashList
       data={characters}
-      numColumns={2}
+      numColumns={isCompact ? 1 : 2}
+      CellRendererComponent={GridCell}
       keyExtractor={character => character.id}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
@@ -31,11 +33,12 @@ export function CharacterGrid({ characters, onOpen }: CharacterGridProps) {
 }
 
 export function CharacterGridSkeleton() {
+  const isCompact = useIsCompact();
   return (
     <View style={[styles.content, styles.skeleton]}>
       {SKELETON_CELLS.map(index => (
-        <View key={index} style={styles.skeletonCell}>
-          <Skeleton width="100%" height={184} radius={radii.card} />
+        <View key={index} style={[styles.skeletonCell, { width: isCompact ? '100%' : '50%' }]}>
+          <Skeleton width="100%" height={isCompact ? 88 : 184} radius={radii.card} />
         </View>
       ))}
     </View>
@@ -46,5 +49,5 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.screen - CELL_PADDING, paddingBottom: spacing.lg },
   cell: { flex: 1, padding: CELL_PADDING },
   skeleton: { flexDirection: 'row', flexWrap: 'wrap' },
-  skeletonCell: { width: '50%', padding: CELL_PADDING },
+  skeletonCell: { padding: CELL_PADDING },
 });

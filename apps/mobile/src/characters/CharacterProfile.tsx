@@ -16,7 +16,9 @@ function TextSection({ label, text }: { label: string; text: string }) {
     <View style={styles.section}>
       <SectionLabel>{label}</SectionLabel>
       <Card>
-        <Text selectable>{text}</Text>
+        <Text selectable hasOwnDirection>
+          {text}
+        </Text>
       </Card>
     </View>
   );

@@ -6,6 +6,7 @@ import { Text } from './Text';
 import { useTheme } from './theme';
 import { spacing } from './tokens';
 import { Touchable } from './Touchable';
+import { useIsCompact } from './windowWidth';
 
 interface HeaderProps {
   title: string;
@@ -30,7 +31,8 @@ export function Header({
   children,
 }: HeaderProps) {
   const { colors } = useTheme();
-  const largeVariant = leading ? 'heading' : 'title';
+  const isCompact = useIsCompact();
+  const largeVariant = leading || isCompact ? 'heading' : 'title';
   const identity = (
     <>
       {leading}
@@ -39,12 +41,19 @@ export function Header({
           role="heading"
           variant={onBack ? 'subheading' : largeVariant}
           numberOfLines={subtitle ? 1 : 2}
+          hasOwnDirection
           maxFontSizeMultiplier={1.5}
         >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+          <Text
+            variant="caption"
+            color="textMuted"
+            numberOfLines={1}
+            hasOwnDirection
+            maxFontSizeMultiplier={1.5}
+          >
             {subtitle}
           </Text>
         ) : null}
@@ -77,5 +86,5 @@ const styles = StyleSheet.create({
   large: { minHeight: 64, paddingStart: spacing.screen, paddingEnd: spacing.screen - 2 },
   compact: { minHeight: 54, paddingStart: spacing.xs, paddingEnd: spacing.md },
   identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
-  titles: { flexShrink: 1 },
+  titles: { flexShrink: 1, paddingVertical: spacing.xs },
 });

@@ -20,6 +20,7 @@ export function Input({ style, ...props }: InputProps) {
         styles.input,
         props.multiline && styles.multiline,
         isRtl && styles.rightToLeft,
+        isRtl && !props.value && styles.rightToLeftPlaceholder,
         { color: colors.text },
         style,
       ]}
@@ -40,5 +41,7 @@ const styles = StyleSheet.create({
   },
   // Unlike `Text`, an input does not take its alignment from the layout direction.
   rightToLeft: { textAlign: 'right' },
+  // Typed text takes its direction from its first letter, which an empty input lacks.
+  rightToLeftPlaceholder: { writingDirection: 'rtl' },
   multiline: { lineHeight: typography.body.lineHeight, textAlignVertical: 'top' },
 });

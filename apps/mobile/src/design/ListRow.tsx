@@ -6,6 +6,7 @@ import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { spacing } from './tokens';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useHasLargeText } from './windowWidth';
 
 export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
@@ -42,29 +43,40 @@ export function ListRow({
   style,
   ...props
 }: ListRowProps) {
+  const hasLargeText = useHasLargeText();
+  // A title that is never truncated moves the value to the next line before it breaks a word.
+  const isValueWrappable = Boolean(value) && (numberOfLines === undefined || hasLargeText);
   const content = (
     <>
       {leading}
       {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'textMuted'} />}
-      <View style={styles.texts}>
-        <Text
-          font={leading || subtitle ? 'semibold' : 'regular'}
-          color={isDestructive ? 'danger' : 'text'}
-          numberOfLines={numberOfLines}
-        >
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="secondary" color="textMuted" numberOfLines={subtitleLineCount}>
-            {subtitle}
+      <View style={[styles.textsAndValue, isValueWrappable && styles.wrappable]}>
+        <View style={isValueWrappable ? styles.wrappableTexts : styles.texts}>
+          <Text
+            font={leading || subtitle ? 'semibold' : 'regular'}
+            color={isDestructive ? 'danger' : 'text'}
+            numberOfLines={numberOfLines}
+            hasOwnDirection={numberOfLines !== undefined}
+          >
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text
+              variant="secondary"
+              color="textMuted"
+              numberOfLines={subtitleLineCount}
+              hasOwnDirection={subtitleLineCount === 1}
+            >
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {value ? (
+          <Text variant="secondary" color="textMuted" style={styles.value}>
+            {value}
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text variant="secondary" color="textMuted" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {indicator}
       {hasChevron && <Icon icon={ChevronRight} size={18} color="textMuted" isDirectional />}
     </>
@@ -95,6 +107,9 @@ const styles = StyleSheet.create({
     minHeight: 48,
     paddingVertical: 10,
   },
+  textsAndValue: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing.md },
+  wrappable: { flexWrap: 'wrap' },
   texts: { flex: 1 },
-  value: { maxWidth: '45%' },
+  wrappableTexts: { flexGrow: 1, maxWidth: '100%' },
+  value: { maxWidth: '100%' },
 });

@@ -36,7 +36,13 @@ export function RoundAction({
       <View style={[styles.circle, { backgroundColor: colors.surfaceRaised }]}>
         {isLoading ? <Spinner color={color} /> : <Icon icon={icon} color={color} />}
       </View>
-      <Text variant="caption" color="textMuted" isCentered style={styles.label}>
+      <Text
+        variant="caption"
+        color="textMuted"
+        isCentered
+        maxFontSizeMultiplier={1.3}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -116,6 +116,6 @@ export function Sheet({ isVisible, onClose, onClosed, title, children, testID }:
 const styles = StyleSheet.create({
   container: { flexShrink: 1, borderTopStartRadius: radii.sheet, borderTopEndRadius: radii.sheet },
   content: { paddingHorizontal: spacing.screen },
-  header: { flexDirection: 'row', alignItems: 'center', marginBottom: spacing.xs },
+  header: { flexDirection: 'row', alignItems: 'center', marginBottom: spacing.sm },
   title: { flex: 1 },
 });

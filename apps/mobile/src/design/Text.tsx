@@ -1,9 +1,13 @@
 import type { Ref } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from './colors';
 import { useTheme } from './theme';
 import { fonts, typography, type FontName, type TextVariant } from './tokens';
+
+/** Arabic, the Indic scripts and Thai. Letter spacing breaks their joins, and tight lines clip them. */
+const JOINED_SCRIPT_PATTERN = /[\u0600-\u0E7F]/;
+const JOINED_SCRIPT_LINE_SPACING = 1.5;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -13,6 +17,11 @@ export interface TextProps extends NativeTextProps {
   isCentered?: boolean;
   /** Gives digits equal widths, so that a running timer does not move. */
   isTabular?: boolean;
+  /**
+   * For users' text in a column. It takes its direction from its own letters, so that truncation
+   * removes its end, and it stays at the start side of the column.
+   */
+  hasOwnDirection?: boolean;
   ref?: Ref<NativeText>;
 }
 
@@ -22,17 +31,24 @@ export function Text({
   font,
   isCentered,
   isTabular,
+  hasOwnDirection,
   style,
   ...props
 }: TextProps) {
   const { colors, isRtl } = useTheme();
+  const hasJoinedScript =
+    typeof props.children === 'string' && JOINED_SCRIPT_PATTERN.test(props.children);
+  const { fontSize, lineHeight } = typography[variant];
   return (
     <NativeText
       style={[
         typography[variant],
-        { color: colors[color], writingDirection: isRtl ? 'rtl' : 'ltr' },
-        // Letter spacing breaks the joins of Arabic script.
-        isRtl && { letterSpacing: 0 },
+        { color: colors[color] },
+        hasOwnDirection ? styles.ownDirection : { writingDirection: isRtl ? 'rtl' : 'ltr' },
+        hasJoinedScript && {
+          letterSpacing: 0,
+          lineHeight: Math.max(lineHeight, fontSize * JOINED_SCRIPT_LINE_SPACING),
+        },
         font && { fontFamily: fonts[font] },
         isCentered && { textAlign: 'center' },
         isTabular && { fontVariant: ['tabular-nums'] },
@@ -42,3 +58,7 @@ export function Text({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  ownDirection: { alignSelf: 'flex-start', maxWidth: '100%' },
+});

@@ -52,4 +52,4 @@ export { Touchable, type TouchableProps } from './Touchable';
 export { useFontsLoaded } from './useFontsLoaded';
 export { Waveform } from './Waveform';
 export { ZoomableView } from './ZoomableView';
-export { useIsCompact, useUnscaledWidth } from './windowWidth';
+export { useHasLargeText, useIsCompact } from './windowWidth';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, ProgressBar, radii, spacing, useTheme } from '../design';
+import { IconButton, ProgressBar, radii, spacing, Spinner, useTheme } from '../design';
 import type { PendingPhoto } from './usePhotoUpload';
 
 interface PhotoTileProps {
@@ -50,6 +50,9 @@ export function PendingPhotoTile({ photo, onCancel }: PendingPhotoTileProps) {
         accessibilityLabel=""
         style={[StyleSheet.absoluteFill, styles.dimmed]}
       />
+      <View style={styles.spinner}>
+        <Spinner />
+      </View>
       <ProgressBar progress={photo.progress} label={t('common.loading')} style={styles.progress} />
     </PhotoTile>
   );
@@ -71,6 +74,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     justifyContent: 'flex-start',
   },
+  spinner: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   dimmed: { opacity: 0.4 },
   progress: { margin: spacing.sm },
 });

@@ -49,14 +49,9 @@ export function FileCard({
         <Summary testID={`${testID}-summary`} style={styles.summary} onPress={onPress}>
           {errorMessage ? <TintedIcon icon={FileX} color="danger" /> : <ToolIcon tool="pdf" />}
           <View style={styles.texts}>
-            <Text font="semibold" numberOfLines={2}>
+            <Text font="semibold" numberOfLines={2} hasOwnDirection>
               {fileName}
             </Text>
-            {errorMessage ? (
-              <Text role="alert" variant="secondary" color="danger">
-                {errorMessage}
-              </Text>
-            ) : null}
             <Text variant="secondary" color="textMuted" isTabular={isBusy}>
               {status}
             </Text>
@@ -65,6 +60,11 @@ export function FileCard({
         </Summary>
         <IconButton color="textMuted" {...action} />
       </View>
+      {errorMessage ? (
+        <Text role="alert" variant="secondary" color="danger" style={styles.footer}>
+          {errorMessage}
+        </Text>
+      ) : null}
       {children && <View style={styles.footer}>{children}</View>}
       {retry && (
         <Button
@@ -80,13 +80,11 @@ export function FileCard({
   );
 }
 
-const ICON_SIZE = 48;
-
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.md, paddingEnd: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center' },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
   footer: { paddingTop: spacing.xs, paddingEnd: spacing.sm },
-  retry: { alignSelf: 'flex-start', marginStart: ICON_SIZE + spacing.md },
+  retry: { alignSelf: 'flex-start' },
 });

@@ -13,6 +13,8 @@ import {
 } from '../state';
 import { useGridColumnCount } from './useGridColumnCount';
 
+const METER_PADDING = 5;
+
 function QuotaMeter({ type, tool, limit }: (typeof PLAN_QUOTAS)[number] & { limit: number }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
@@ -39,18 +41,22 @@ export function QuotaCard({ onGetPro }: { onGetPro: () => void }) {
   const quota = useAppSelector(selectQuota);
   const isPro = useAppSelector(selectIsPro);
   const hasSyncFailed = useAppSelector(selectSyncErrorCode) !== null;
-  const isSingleRow = useGridColumnCount() === 4 && !isPro;
+  const columnCount = useGridColumnCount();
+  const isSingleRow = columnCount === 4 && !isPro;
+  const gridStyle = columnCount === 2 ? styles.halfWidth : styles.thirdWidth;
   if (!quota) return !hasSyncFailed && <Skeleton height={116} radius={radii.card} />;
 
   return (
     <Card testID="quota-card" style={styles.card}>
       <View style={styles.header}>
-        <Text role="heading" font="semibold" style={styles.title}>
-          {t('home.leftToday')}
-        </Text>
-        <Text variant="caption" color="textMuted">
-          {t('home.resets', { time: formatTime(quota.resetsAt) })}
-        </Text>
+        <View style={styles.titles}>
+          <Text role="heading" font="semibold" style={styles.title}>
+            {t('home.leftToday')}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {t('home.resets', { time: formatTime(quota.resetsAt) })}
+          </Text>
+        </View>
         {!isPro && (
           <Button
             testID="home-get-pro"
@@ -63,7 +69,10 @@ export function QuotaCard({ onGetPro }: { onGetPro: () => void }) {
       </View>
       <View style={styles.meters}>
         {PLAN_QUOTAS.filter(({ type }) => quota.usage[type].limit > 0).map(entry => (
-          <View key={entry.type} style={[styles.meter, !isSingleRow && styles.thirdWidth]}>
+          <View
+            key={entry.type}
+            style={[styles.meter, isSingleRow ? styles.sharedWidth : gridStyle]}
+          >
             <QuotaMeter {...entry} limit={quota.usage[entry.type].limit} />
           </View>
         ))}
@@ -74,18 +83,23 @@ export function QuotaCard({ onGetPro }: { onGetPro: () => void }) {
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.xs },
-  header: {
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
+  // The reset time wraps below the title first; the button wraps only if it leaves too little room.
+  titles: {
+    flex: 1,
+    minWidth: '55%',
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
+    alignItems: 'baseline',
     columnGap: spacing.xs,
-    minHeight: 44,
+    paddingVertical: 10,
   },
-  title: { flexGrow: 1 },
-  meters: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  title: { flexGrow: 1, flexShrink: 1 },
+  meters: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 10, marginHorizontal: -METER_PADDING },
   // A meter is at least as wide as its label, so long labels and large text wrap to another row.
-  meter: { flexGrow: 1, minWidth: '16%' },
-  thirdWidth: { minWidth: '30%', flexGrow: 0 },
+  meter: { paddingHorizontal: METER_PADDING, maxWidth: '100%' },
+  sharedWidth: { flexGrow: 1, minWidth: '17%' },
+  thirdWidth: { minWidth: '33.3%' },
+  halfWidth: { minWidth: '50%' },
   label: { marginBottom: 6, fontSize: 11 },
 });

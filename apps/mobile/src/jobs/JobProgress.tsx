@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Job } from '../api';
 import { BottomBar, Button, Card, ErrorState, joinDetails, Notice, spacing, Text } from '../design';
-import { useErrorMessage } from '../i18n';
+import { useErrorMessage, useFormatters } from '../i18n';
 import { isJobActive } from '../state';
 import { JobCanvas } from './JobCanvas';
 import { useJobActions } from './useJobActions';
@@ -19,6 +19,7 @@ export function JobProgress({ job }: { job: Job }) {
   const getErrorMessage = useErrorMessage();
   const replaceWithJob = useOpenJob('replace');
   const status = useJobStatus(job);
+  const { formatDuration } = useFormatters();
   const { isDisabled, errorMessage, cancel, retry } = useJobActions(job);
   const hasStopped = job.status === 'failed' || job.status === 'canceled';
   const { prompt, durationSec } = job.input;
@@ -48,7 +49,7 @@ export function JobProgress({ job }: { job: Job }) {
               detail={job.error === 'provider_error' ? undefined : t('jobs.notCharged')}
             />
             <Card>
-              <Text selectable color="textSecondary">
+              <Text selectable hasOwnDirection color="textSecondary">
                 {prompt ?? job.title}
               </Text>
             </Card>
@@ -61,10 +62,7 @@ export function JobProgress({ job }: { job: Job }) {
                 {status}
               </Text>
               <Text variant="secondary" color="textMuted" isCentered numberOfLines={3}>
-                {joinDetails(
-                  job.title,
-                  durationSec !== null && t('create.seconds', { seconds: durationSec })
-                )}
+                {joinDetails(job.title, durationSec !== null && formatDuration(durationSec))}
               </Text>
             </View>
           </>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Job } from '../api';
-import { Chip, IconButton, ListRow, ProgressBar, spacing, Text } from '../design';
+import { IconButton, ListRow, ProgressBar, spacing, Text } from '../design';
 import { isJobActive } from '../state';
 import { JobPicture } from './JobPicture';
 import { JOB_TOOLS } from './jobTools';
@@ -32,9 +32,10 @@ export function JobRow({ job, onPress }: JobRowProps) {
     />
   ) : (
     job.canRetry && (
-      <Chip
+      <IconButton
         testID="job-retry"
         icon={RotateCcw}
+        fill="surfaceRaised"
         label={t('common.retry')}
         isDisabled={isDisabled}
         onPress={() => retry()}

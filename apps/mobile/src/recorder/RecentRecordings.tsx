@@ -3,7 +3,15 @@ import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, ListRow, radii, SectionLabel, ToolIcon, useToast } from '../design';
+import {
+  IconButton,
+  joinDetails,
+  ListRow,
+  radii,
+  SectionLabel,
+  ToolIcon,
+  useToast,
+} from '../design';
 import { useFormatters } from '../i18n';
 import { useServices } from '../native';
 import { selectRecordings, useAppSelector, type Recording } from '../state';
@@ -36,7 +44,10 @@ export function RecentRecordings({ onOpen }: RecentRecordingsProps) {
           key={recording.id}
           testID="recent-recording"
           title={t('recorder.name', { date: formatDate(recording.createdAt) })}
-          subtitle={`${formatDuration(Math.round(recording.durationSec))} · ${formatFileSize(recording.file.sizeBytes)}`}
+          subtitle={joinDetails(
+            formatDuration(Math.round(recording.durationSec)),
+            formatFileSize(recording.file.sizeBytes)
+          )}
           leading={
             recording.thumbnail ? (
               <Image

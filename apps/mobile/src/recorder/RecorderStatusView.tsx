@@ -80,7 +80,7 @@ export function RecorderStatusView({ onStart }: { onStart: () => void }) {
               action={{ label: t('recorder.start'), onPress: onStart, testID: 'recorder-start' }}
             >
               <Text
-                variant="heading"
+                variant="subheading"
                 color="onAccent"
                 numberOfLines={1}
                 adjustsFontSizeToFit

@@ -104,6 +104,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.thumbnail,
     overflow: 'hidden',
   },
-  failure: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
+  failure: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    maxWidth: '100%',
+  },
   shrinkable: { flexShrink: 1 },
 });

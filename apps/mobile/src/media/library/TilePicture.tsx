@@ -18,7 +18,13 @@ function TitleCard({ tool, title }: { tool: ToolName; title: string }) {
       ]}
     >
       <Icon icon={toolIcons[tool]} size={18} color={tool} />
-      <Text variant="caption" font="semibold" numberOfLines={2} maxFontSizeMultiplier={1.2}>
+      <Text
+        variant="caption"
+        font="semibold"
+        numberOfLines={2}
+        hasOwnDirection
+        maxFontSizeMultiplier={1.2}
+      >
         {title}
       </Text>
     </View>

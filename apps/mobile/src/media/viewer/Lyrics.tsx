@@ -8,9 +8,9 @@ export function Lyrics({ lyrics }: { lyrics: string }) {
     <Card testID="lyrics" style={styles.card}>
       {parseLyrics(lyrics).map(({ label, lines }, index) => (
         <View key={index} style={styles.section}>
-          {label !== null && <SectionLabel>{label}</SectionLabel>}
+          {label !== null && <SectionLabel style={styles.text}>{label}</SectionLabel>}
           {lines.length > 0 && (
-            <Text selectable font="semibold" style={styles.lines}>
+            <Text selectable font="semibold" style={styles.text}>
               {lines.join('\n')}
             </Text>
           )}
@@ -23,5 +23,5 @@ export function Lyrics({ lyrics }: { lyrics: string }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
   section: { gap: spacing.xs },
-  lines: { writingDirection: 'auto' },
+  text: { writingDirection: 'auto' },
 });

@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { BottomBar, ConfirmDialog, RoundAction } from '../../design';
+import { BottomBar, ConfirmDialog, RoundAction, spacing } from '../../design';
 import { useCopyText } from '../../markdown';
 import { selectIsOffline, useAppSelector } from '../../state';
 import type { ViewerItem } from './mediaFiles';
@@ -71,5 +71,5 @@ export function MediaActionBar({ item }: { item: ViewerItem }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'flex-start', gap: 0 },
+  bar: { flexDirection: 'row', alignItems: 'flex-start', gap: 0, paddingHorizontal: spacing.sm },
 });

@@ -18,7 +18,7 @@ export function MediaDetails({ description, facts, createdAt, children }: MediaD
   return (
     <ScrollView style={styles.scroll} contentContainerStyle={styles.content}>
       <View style={styles.texts}>
-        <Text testID="media-description" selectable numberOfLines={4}>
+        <Text testID="media-description" selectable numberOfLines={4} hasOwnDirection>
           {description}
         </Text>
         <Text variant="caption" color="textMuted">

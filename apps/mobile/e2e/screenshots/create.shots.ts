@@ -1,6 +1,7 @@
 import { expect, test } from '../support';
 import { updateDevice } from '../support/device';
 import { fillPrompt, pickSourcePhoto, runJob, submitPrompt } from '../support/generation';
+import { holdRequests } from '../support/network';
 
 const PROMPT = 'A red kite over rolling hills at sunset';
 
@@ -16,7 +17,11 @@ test('forms', async ({ app, backend, page, capture }) => {
   await pickSourcePhoto(page, Buffer.from('not a picture'));
   await page.getByTestId('photo-error').waitFor();
   await capture('photo-error');
+  const releaseUpload = await holdRequests(page, '**/photos**');
   await pickSourcePhoto(page, await page.screenshot());
+  await page.getByTestId('pending-photo').waitFor();
+  await capture('photo-uploading');
+  releaseUpload();
   await page.getByTestId('source-image').waitFor();
   await backend.setFaults({ failureMode: 'refusal' });
   await page.getByTestId('generate').click();

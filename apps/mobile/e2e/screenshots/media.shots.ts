@@ -54,3 +54,16 @@ test('Library and viewer', async ({ app, page, capture }) => {
   await page.getByTestId('next-animate').click();
   await capture('animate');
 });
+
+test('media load failure', async ({ app, page, capture }) => {
+  await app.signIn({ isPro: true, isSeeded: true });
+  await page.getByTestId('tab-Library').click();
+  const tile = page.getByTestId('library-grid').getByTestId('tile-image').first();
+  await tile.waitFor();
+  await page.route('**/*', route =>
+    route.request().resourceType() === 'image' ? route.abort() : route.continue()
+  );
+  await tile.click();
+  await page.getByTestId('media-load-error').waitFor();
+  await capture('load-failure');
+});

@@ -31,6 +31,10 @@ test('recorder', async ({ app, page, capture }) => {
   await app.open();
   await page.getByTestId('tool-recorder').click();
   await capture('recent');
+  await page.getByTestId('recent-recording').click();
+  await expect(page.getByTestId('viewer-video')).toBeVisible();
+  await capture('viewer');
+  await page.getByTestId('header-back').last().click();
 
   await recordScreen(page);
   await updateDevice(page, { microphone: 'blocked' });

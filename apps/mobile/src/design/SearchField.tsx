@@ -6,8 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input, type InputProps } from './Input';
+import { Text } from './Text';
 import { useTheme } from './theme';
 import { MIN_TOUCH_SIZE, radii } from './tokens';
+import { Touchable, type TouchableProps } from './Touchable';
 
 interface SearchFieldProps extends Omit<InputProps, 'style'> {
   value: string;
@@ -44,6 +46,23 @@ export function SearchField(props: SearchFieldProps) {
   );
 }
 
+interface SearchFieldButtonProps extends Omit<TouchableProps, 'children' | 'style'> {
+  label: string;
+}
+
+/** Looks like an empty `SearchField`, and opens a screen that has one. */
+export function SearchFieldButton({ label, ...props }: SearchFieldButtonProps) {
+  const { colors } = useTheme();
+  return (
+    <Touchable style={[styles.field, { backgroundColor: colors.surfaceRaised }]} {...props}>
+      <Icon icon={Search} size={18} color="textMuted" />
+      <Text color="textMuted" style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
   field: {
     flexDirection: 'row',
@@ -52,5 +71,6 @@ const styles = StyleSheet.create({
     paddingStart: 14,
     borderRadius: radii.control,
   },
+  label: { flex: 1 },
   input: { flex: 1, minHeight: MIN_TOUCH_SIZE },
 });

@@ -32,7 +32,7 @@ export { PromptDialog } from './PromptDialog';
 export { Pulse } from './Pulse';
 export { RoundAction } from './RoundAction';
 export { Screen, ScreenBannerContext } from './Screen';
-export { SearchField } from './SearchField';
+export { SearchField, SearchFieldButton } from './SearchField';
 export { SectionLabel } from './SectionLabel';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { ChatList, NewChatButton } from '../chat';
 import { Header, Screen } from '../design';
-import { SearchButton } from '../search';
 import { syncNow, useAppDispatch } from '../state';
 
 export function ChatListScreen() {
@@ -14,7 +13,6 @@ export function ChatListScreen() {
   return (
     <Screen testID="chat-list-screen" hasTabBar>
       <Header title={t('chatList.title')}>
-        <SearchButton testID="chat-list-search" />
         <NewChatButton />
       </Header>
       <ChatList />

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import SquarePen from 'lucide-react-native/icons/square-pen';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { EmptyState, SearchField, SectionLabel, spacing } from '../../design';
+import { EmptyState, SearchFieldButton, SectionLabel, spacing } from '../../design';
 import { SyncedListPlaceholder } from '../../device';
 import { selectVisibleConversations, syncNow, useAppDispatch, useAppSelector } from '../../state';
 import { useSelection } from '../useSelection';
 import { ConversationMenu } from './ConversationMenu';
-import { filterConversations, groupConversations, type ChatListItem } from './groupConversations';
+import { groupConversations, type ChatListItem } from './groupConversations';
 import { SwipeableConversationRow } from './SwipeableConversationRow';
 import { useConversationDeletion } from './useConversationDeletion';
 
@@ -39,17 +39,13 @@ function ChatListPlaceholder() {
 
 export function ChatList() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const conversations = useAppSelector(selectVisibleConversations);
   const deleteConversation = useConversationDeletion();
   const menu = useSelection<string>();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
-  const items = useMemo(
-    () => groupConversations(filterConversations(conversations, deferredQuery)),
-    [conversations, deferredQuery]
-  );
+  const items = useMemo(() => groupConversations(conversations), [conversations]);
 
   function handleRefresh() {
     setIsRefreshing(true);
@@ -73,11 +69,10 @@ export function ChatList() {
   return (
     <>
       <View style={styles.inset}>
-        <SearchField
-          testID="chat-search"
-          value={query}
-          placeholder={t('chatList.search')}
-          onChangeText={setQuery}
+        <SearchFieldButton
+          testID="chat-list-search"
+          label={t('chatList.search')}
+          onPress={() => navigation.navigate('Search')}
         />
       </View>
       {/* Not a FlashList: a recycled row would inherit another conversation's open swipe. */}
@@ -87,11 +82,6 @@ export function ChatList() {
         keyExtractor={item => (typeof item === 'string' ? item : item.id)}
         initialNumToRender={INITIAL_ITEM_COUNT}
         windowSize={RENDERED_SCREEN_COUNT}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={
-          <EmptyState tools={ILLUSTRATION_TOOLS} message={t('chatList.noMatches')} />
-        }
         refreshing={isRefreshing}
         onRefresh={handleRefresh}
       />

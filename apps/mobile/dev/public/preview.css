@@ -18,6 +18,17 @@ body {
   outline: none;
 }
 
+/*
+ * A phone matches the weight of a fallback font (Arabic, Chinese, ...) to the weight in the font
+ * file. A browser needs it declared, and must not embolden the bold Inter files a second time.
+ */
+[style*='Inter_600'],
+[style*='Inter_700'],
+[style*='Inter_800'] {
+  font-weight: 700 !important;
+  font-synthesis-weight: none;
+}
+
 /* A phone's scroll indicators take no width. */
 * {
   scrollbar-width: none;

@@ -15,7 +15,7 @@ function parseChannels(color: string): number[] {
 }
 
 /** Composites `color`, which may have an alpha channel, over an opaque `backdrop`. */
-function composite(color: string, backdrop: string): number[] {
+function compositeColor(color: string, backdrop: string): number[] {
   const alpha = parseInt(color.slice(7) || 'ff', 16) / 255;
   const backdropChannels = parseChannels(backdrop);
   return parseChannels(color).map(
@@ -32,7 +32,7 @@ function getLuminance(channels: number[]): number {
 
 /** Returns the WCAG contrast ratio. */
 function getContrast(foreground: string, fill: string, backdrop = fill): number {
-  const luminances = [parseChannels(foreground), composite(fill, backdrop)].map(getLuminance);
+  const luminances = [parseChannels(foreground), compositeColor(fill, backdrop)].map(getLuminance);
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 

@@ -7,6 +7,7 @@ import {
   buildQuota,
   createTestStore,
   NETWORK_FAILURE,
+  pressByTestId,
   renderScreen,
 } from '../../test';
 import { generationDraftChanged } from '../state';
@@ -36,7 +37,6 @@ async function renderCreate(options: Parameters<typeof renderScreen>[1] = {}) {
 
 const typePrompt = (text: string) =>
   fireEvent.changeText(screen.getByTestId('create-prompt'), text);
-const press = (testId: string) => act(async () => fireEvent.press(screen.getByTestId(testId)));
 
 async function pickPhoto(
   { services }: Awaited<ReturnType<typeof renderCreate>>,
@@ -45,8 +45,8 @@ async function pickPhoto(
   jest
     .mocked(services.photoPicker.pickPhotos)
     .mockResolvedValue({ status: 'picked', photos: [file] });
-  await press('add-source');
-  await press('photo-gallery');
+  await pressByTestId('add-source');
+  await pressByTestId('photo-gallery');
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -55,10 +55,10 @@ afterEach(() => jest.useRealTimers());
 test('Generate submits the image options and opens the progress screen', async () => {
   const { getSubmissions, getCurrentRoute } = await renderCreate();
   typePrompt(' red kite ');
-  await press('shape-16:9');
-  await press('style-neon');
+  await pressByTestId('shape-16:9');
+  await pressByTestId('style-neon');
 
-  await press('generate');
+  await pressByTestId('generate');
 
   await waitFor(() =>
     expect(getCurrentRoute()).toMatchObject({ name: 'JobProgress', params: { jobId: 'job-1' } })
@@ -75,7 +75,7 @@ test.each([
   const { getSubmissions } = await renderCreate();
   typePrompt(prompt);
 
-  await press('generate');
+  await pressByTestId('generate');
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   expect(getSubmissions()).toEqual([]);
@@ -85,10 +85,10 @@ test('a second attempt after a server error reuses the job ID', async () => {
   const { server, getSubmissions } = await renderCreate();
   server.respond('POST /jobs', buildErrorResponse(500, 'internal_error'), buildJob());
   typePrompt('red kite');
-  await press('generate');
+  await pressByTestId('generate');
   await screen.findByTestId('create-error');
 
-  await press('generate');
+  await pressByTestId('generate');
 
   await waitFor(() => expect(getSubmissions()).toHaveLength(2));
   expect(getSubmissions()[1]?.id).toBe(getSubmissions()[0]?.id);
@@ -99,7 +99,7 @@ test('a lost connection keeps the prompt', async () => {
   server.respond('POST /jobs', NETWORK_FAILURE);
   typePrompt('red kite');
 
-  await press('generate');
+  await pressByTestId('generate');
 
   expect(await screen.findByTestId('create-error')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('red kite')).toBeOnTheScreen();
@@ -114,7 +114,7 @@ test('Generate is disabled offline', async () => {
 test('a free user is offered Pro in place of Generate for a video', async () => {
   const { getCurrentRoute } = await renderCreate({ params: { tool: 'video' } });
 
-  await press('create-get-pro');
+  await pressByTestId('create-get-pro');
 
   expect(getCurrentRoute()).toMatchObject({ name: 'Paywall', params: { quotaType: 'video' } });
 });
@@ -122,11 +122,11 @@ test('a free user is offered Pro in place of Generate for a video', async () => 
 test('an instrumental song is submitted without the typed lyrics', async () => {
   const { getSubmissions } = await renderCreate({ params: { tool: 'music' } });
   typePrompt('road trip');
-  await press('add-lyrics');
+  await pressByTestId('add-lyrics');
   fireEvent.changeText(screen.getByTestId('create-lyrics'), 'Windows down');
-  await press('instrumental');
+  await pressByTestId('instrumental');
 
-  await press('generate');
+  await pressByTestId('generate');
 
   await waitFor(() =>
     expect(getSubmissions()).toMatchObject([
@@ -142,7 +142,7 @@ test('a picked photo makes an edit in the shape of that photo', async () => {
   await screen.findByTestId('source-image');
   typePrompt('make it snow');
 
-  await press('generate');
+  await pressByTestId('generate');
 
   await waitFor(() =>
     expect(view.getSubmissions()).toMatchObject([
@@ -177,7 +177,7 @@ test('a prefilled photo is submitted as the source of an edit', async () => {
   const params = { tool: 'image', prompt: 'Make it snow', sourcePhotoId: 'photo-1' };
   const { getSubmissions } = await renderCreate({ testStore, params });
 
-  await press('generate');
+  await pressByTestId('generate');
 
   expect(getSubmissions()).toMatchObject([{ type: 'image_edit', input: { photoId: 'photo-1' } }]);
 });
@@ -187,7 +187,7 @@ test('Undo restores a draft that a prefilled prompt replaced', async () => {
   testStore.store.dispatch(generationDraftChanged({ image: { prompt: 'my own idea' } }));
   await renderCreate({ testStore, params: { tool: 'image', prompt: 'from an answer' } });
 
-  await press('toast-action');
+  await pressByTestId('toast-action');
 
   expect(screen.getByDisplayValue('my own idea')).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import {
   buildJob,
   buildMediaItem,
   createTestStore,
+  pressByTestId,
   renderScreen,
 } from '../../test';
 import { recordingAdded } from '../state';
@@ -29,7 +30,6 @@ async function renderViewer(item = buildMediaItem(), { isGalleryBlocked = false,
   return view;
 }
 
-const press = (testId: string) => act(async () => fireEvent.press(screen.getByTestId(testId)));
 const failImageLoad = () => act(async () => fireEvent(screen.getByTestId('viewer-image'), 'error'));
 
 beforeEach(() => jest.useFakeTimers());
@@ -38,7 +38,7 @@ afterEach(() => jest.useRealTimers());
 test('Share downloads from a fresh URL under a safe file name', async () => {
   const { services } = await renderViewer(SONG);
 
-  await press('media-share');
+  await pressByTestId('media-share');
 
   await waitFor(() => expect(services.share.shareFile).toHaveBeenCalled());
   expect(services.files.downloadFile).toHaveBeenCalledWith(FRESH_URL, {
@@ -57,7 +57,7 @@ test('a denied gallery permission hides Save and keeps Share', async () => {
 test('a song is saved as a file, without the gallery permission', async () => {
   const { services } = await renderViewer(SONG, { isGalleryBlocked: true });
 
-  await press('media-save');
+  await pressByTestId('media-save');
 
   await waitFor(() => expect(services.files.exportFile).toHaveBeenCalled());
 });
@@ -66,7 +66,7 @@ test('a full device is reported when saving', async () => {
   const { services } = await renderViewer();
   jest.mocked(services.files.downloadFile).mockResolvedValue({ status: 'storageFull' });
 
-  await press('media-save');
+  await pressByTestId('media-save');
 
   expect(await screen.findByText('Not enough space on this device')).toBeOnTheScreen();
 });
@@ -94,7 +94,7 @@ test('a song with an expired URL plays from the fresh one', async () => {
   const { services } = await renderViewer(SONG);
   jest.mocked(services.audioPlayer.play).mockResolvedValueOnce(null);
 
-  await press('song-toggle');
+  await pressByTestId('song-toggle');
 
   await waitFor(() =>
     expect(services.audioPlayer.play).toHaveBeenLastCalledWith(FRESH_URL, expect.anything())
@@ -104,9 +104,9 @@ test('a song with an expired URL plays from the fresh one', async () => {
 test('a failed delete keeps the item and reports the failure', async () => {
   const { server } = await renderViewer();
   server.respond('DELETE /media/media-1', buildErrorResponse(500, 'internal_error'));
-  await press('media-delete');
+  await pressByTestId('media-delete');
 
-  await press('dialog-confirm');
+  await pressByTestId('dialog-confirm');
 
   expect(await screen.findByText('Something went wrong. Try again.')).toBeOnTheScreen();
   expect(screen.getByTestId('viewer-image')).toBeOnTheScreen();
@@ -117,7 +117,7 @@ test('Remix opens Create with the prompt, shape and style', async () => {
     buildMediaItem({ aspectRatio: '4:3', style: 'neon' })
   );
 
-  await press('next-remix');
+  await pressByTestId('next-remix');
 
   expect(getCurrentRoute()?.params).toMatchObject({
     screen: 'Create',
@@ -129,16 +129,16 @@ test('Remix of a photo edit keeps the original photo', async () => {
   const job = buildJob({ type: 'image_edit', input: { ...buildJob().input, photoId: 'photo-1' } });
   const { getCurrentRoute } = await renderViewer(buildMediaItem(), { jobs: [job] });
 
-  await press('next-remix');
+  await pressByTestId('next-remix');
 
   expect(getCurrentRoute()?.params).toMatchObject({ params: { sourcePhotoId: 'photo-1' } });
 });
 
 test('Use as character avatar opens the editor with the image', async () => {
   const { getCurrentRoute } = await renderViewer();
-  await press('media-menu');
+  await pressByTestId('media-menu');
 
-  await press('next-avatar');
+  await pressByTestId('next-avatar');
 
   await waitFor(() =>
     expect(getCurrentRoute()).toMatchObject({

@@ -35,7 +35,7 @@ async function createExpiredSession() {
   return testStore;
 }
 
-async function relaunch(services) {
+async function relaunchApp(services) {
   const { store } = createTestStore({ isSignedIn: false, services });
   await store.dispatch(restoreSession());
   return store.getState();
@@ -46,7 +46,7 @@ afterEach(() => activateLanguage('en'));
 test('restores the cached rows at launch', async () => {
   const { services } = await createSavedSession();
 
-  expect(selectConversations(await relaunch(services))).toEqual([conversation]);
+  expect(selectConversations(await relaunchApp(services))).toEqual([conversation]);
 });
 
 test('keeps the token out of the snapshot', async () => {
@@ -59,7 +59,7 @@ test('launches signed in when the snapshot is damaged', async () => {
   const { services } = await createSavedSession();
   await services.keyValueStorage.setItem(STORAGE_KEYS.snapshot, '{"userId":');
 
-  expect(selectIsSignedIn(await relaunch(services))).toBe(true);
+  expect(selectIsSignedIn(await relaunchApp(services))).toBe(true);
 });
 
 test('applies only the migrations after the stored version, in order', () => {
@@ -84,7 +84,7 @@ test('sign-out keeps the preferences', async () => {
 
   await store.dispatch(endSession());
 
-  expect(selectThemePreference(await relaunch(services))).toBe('light');
+  expect(selectThemePreference(await relaunchApp(services))).toBe('light');
 });
 
 test('a 401 signs out and resets the state', async () => {

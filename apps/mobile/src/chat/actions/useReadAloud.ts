@@ -30,7 +30,7 @@ export function useReadAloud(): ReadAloud {
   const narrationRef = useRef<Narration | null>(null);
   const playback = useAudioPlayback({
     onEnd: () => void playNextSegment(),
-    onError: () => fail(new ApiError('unknown')),
+    onError: () => handleFailure(new ApiError('unknown')),
   });
 
   useEffect(
@@ -46,7 +46,7 @@ export function useReadAloud(): ReadAloud {
     setMessageId(null);
   }
 
-  function fail(error: unknown) {
+  function handleFailure(error: unknown) {
     stop();
     showError(error);
   }
@@ -80,7 +80,7 @@ export function useReadAloud(): ReadAloud {
         : null;
       await playback.play(url);
     } catch (error) {
-      if (narration === narrationRef.current) fail(error);
+      if (narration === narrationRef.current) handleFailure(error);
     }
   }
 

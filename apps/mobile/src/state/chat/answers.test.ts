@@ -131,7 +131,7 @@ test('a stop that overtakes its send is repeated when the answer starts', async 
 });
 
 describe('regeneration', () => {
-  async function regenerate(outcome) {
+  async function startRegeneration(outcome) {
     const { store, services, getThread } = createChat([question, answer]);
     const stream = openFakeChatStream(services);
     void store.dispatch(regenerateAnswer(answer));
@@ -142,11 +142,11 @@ describe('regeneration', () => {
   }
 
   test('replaces the earlier answer', async () => {
-    expect(await regenerate({})).toEqual([question.content, 'New']);
+    expect(await startRegeneration({})).toEqual([question.content, 'New']);
   });
 
   test('keeps the earlier answer when it fails', async () => {
-    expect(await regenerate({ status: 'failed', isDiscarded: true })).toEqual([
+    expect(await startRegeneration({ status: 'failed', isDiscarded: true })).toEqual([
       question.content,
       answer.content,
     ]);

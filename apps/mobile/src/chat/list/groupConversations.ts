@@ -1,18 +1,9 @@
 import type { Conversation } from '../../api';
-import { normalizeForSearch } from '../../i18n';
 
 const SECTION_NAMES = ['pinned', 'today', 'earlier'] as const;
 
 export type SectionName = (typeof SECTION_NAMES)[number];
 export type ChatListItem = SectionName | Conversation;
-
-export function filterConversations(conversations: Conversation[], query: string): Conversation[] {
-  const normalizedQuery = normalizeForSearch(query);
-  if (normalizedQuery === '') return conversations;
-  return conversations.filter(({ title, preview, characterNameSnapshot }) =>
-    normalizeForSearch(`${title}\n${preview}\n${characterNameSnapshot}`).includes(normalizedQuery)
-  );
-}
 
 /** Returns the name of each section that has conversations, followed by those conversations. */
 export function groupConversations(conversations: Conversation[]): ChatListItem[] {

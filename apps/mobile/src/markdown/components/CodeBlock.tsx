@@ -16,8 +16,8 @@ const COLORS_BY_ROLE: Record<SyntaxRole, ColorName> = {
   string: 'transcribe',
 };
 
-/** Matches up to 12 lines. */
-const CHUNK_PATTERN = /(?:[^\n]*\n){1,12}|[^\n]+/g;
+/** Long chunks keep the element count low, and short ones at the end are cheap to highlight. */
+const CHUNK_PATTERN = /(?:[^\n]*\n){64}|(?:[^\n]*\n){16}|(?:[^\n]*\n){1,4}|[^\n]+/g;
 
 const HighlightedCode = memo(function HighlightedCode({
   code,

@@ -52,7 +52,8 @@ export type RootStackParamList = {
   Documents: { shouldPick?: boolean } | undefined;
   DocumentPage: { documentId: string; page: number };
   Transcribe: { recordingId?: string; shouldPick?: boolean } | undefined;
-  Transcript: { transcriptId: string; startSec?: number };
+  /** `isOpenedFromChat` means that the previous screen is this transcript's chat. */
+  Transcript: { transcriptId: string; startSec?: number; isOpenedFromChat?: boolean };
   Recorder: undefined;
   Search: undefined;
   Paywall: { quotaType?: QuotaType } | undefined;

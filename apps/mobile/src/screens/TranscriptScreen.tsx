@@ -10,7 +10,7 @@ import { TranscriptActions, TranscriptBody } from '../transcripts';
 export function TranscriptScreen({ navigation, route }: RootScreenProps<'Transcript'>) {
   const { t } = useTranslation();
   const { formatDuration, formatRelativeDate } = useFormatters();
-  const { transcriptId, startSec } = route.params;
+  const { transcriptId, startSec, isOpenedFromChat } = route.params;
   const transcript = useAppSelector(state => selectTranscriptById(state, transcriptId));
 
   if (!transcript) {
@@ -42,7 +42,9 @@ export function TranscriptScreen({ navigation, route }: RootScreenProps<'Transcr
           testID="transcript-ask"
           icon={MessageCircle}
           label={t('transcript.ask')}
-          onPress={() => navigation.navigate('Chat', { transcriptId })}
+          onPress={() =>
+            isOpenedFromChat ? navigation.goBack() : navigation.navigate('Chat', { transcriptId })
+          }
         />
       </BottomBar>
     </Screen>

@@ -49,7 +49,8 @@ function useHeaderTitle({
     return {
       title: transcript.title,
       subtitle: formatDuration(transcript.durationSec),
-      onTitlePress: () => navigation.navigate('Transcript', { transcriptId: transcript.id }),
+      onTitlePress: () =>
+        navigation.navigate('Transcript', { transcriptId: transcript.id, isOpenedFromChat: true }),
     };
   }
   if (kind === 'chat' && character) {

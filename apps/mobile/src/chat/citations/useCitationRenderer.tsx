@@ -36,7 +36,7 @@ export function useCitationRenderer(
         if (citation.type === 'time' && transcriptId) {
           const { startSec } = citation;
           const openTranscript = () =>
-            navigation.navigate('Transcript', { transcriptId, startSec });
+            navigation.navigate('Transcript', { transcriptId, startSec, isOpenedFromChat: true });
           return (
             <CitationChip
               citation={citation}

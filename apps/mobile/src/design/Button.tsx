@@ -77,7 +77,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   target: { justifyContent: 'center' },
-  smallTarget: { flexShrink: 1, maxWidth: '100%' },
+  smallTarget: { flexShrink: 1, paddingVertical: spacing.xs, maxWidth: '100%' },
   body: {
     flexDirection: 'row',
     alignItems: 'center',

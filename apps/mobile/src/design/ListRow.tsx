@@ -48,7 +48,8 @@ export function ListRow({
   const isValueWrappable = Boolean(value) && (numberOfLines === undefined || hasLargeText);
   const content = (
     <>
-      {leading}
+      {/* Large text needs the picture's width in a row with a subtitle and a control. */}
+      {!(hasLargeText && subtitle && trailing) && leading}
       {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'textMuted'} />}
       <View style={[styles.textsAndValue, isValueWrappable && styles.wrappable]}>
         <View style={isValueWrappable ? styles.wrappableTexts : styles.texts}>

@@ -39,6 +39,7 @@ export function SegmentedControl<Value extends string | number>({
                 font="semibold"
                 color={isSelected ? 'text' : 'textMuted'}
                 isCentered
+                maxFontSizeMultiplier={1.5}
               >
                 {option.label}
               </Text>

@@ -8,6 +8,8 @@ import { fonts, typography, type FontName, type TextVariant } from './tokens';
 /** Arabic, the Indic scripts and Thai. Letter spacing breaks their joins, and tight lines clip them. */
 const JOINED_SCRIPT_PATTERN = /[\u0600-\u0E7F]/;
 const JOINED_SCRIPT_LINE_SPACING = 1.5;
+/** Headings are large already. At twice their size, long words would not fit on a line. */
+const HEADING_MAX_SCALE = 1.5;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -41,6 +43,9 @@ export function Text({
   const { fontSize, lineHeight } = typography[variant];
   return (
     <NativeText
+      maxFontSizeMultiplier={
+        fontSize >= typography.heading.fontSize ? HEADING_MAX_SCALE : undefined
+      }
       style={[
         typography[variant],
         { color: colors[color] },

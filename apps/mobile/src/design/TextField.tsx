@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CharacterCounter } from './CharacterCounter';
 import { Icon, type IconComponent } from './Icon';
@@ -7,6 +7,8 @@ import { Input, type InputProps } from './Input';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { MIN_TOUCH_SIZE, radii, spacing } from './tokens';
+
+const MULTILINE_MIN_HEIGHT = 100;
 
 export interface TextFieldProps extends InputProps {
   label: string;
@@ -34,6 +36,7 @@ export function TextField({
   ...props
 }: TextFieldProps) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.accent : colors.border;
   const counter = maxCodePoints !== undefined && (
@@ -64,7 +67,14 @@ export function TextField({
           {icon && <Icon icon={icon} color="textMuted" />}
           <Input
             aria-label={label}
-            style={[styles.input, props.multiline && styles.multilineInput, style]}
+            style={[
+              styles.input,
+              props.multiline && [
+                styles.multilineInput,
+                { minHeight: MULTILINE_MIN_HEIGHT * fontScale },
+              ],
+              style,
+            ]}
             onFocus={event => {
               setIsFocused(true);
               onFocus?.(event);
@@ -99,7 +109,7 @@ const styles = StyleSheet.create({
   frame: { borderWidth: 1, borderRadius: radii.control, paddingHorizontal: spacing.lg },
   multilineFrame: { borderRadius: radii.card },
   input: { flex: 1, minHeight: 50 },
-  multilineInput: { minHeight: 100, maxHeight: 240, paddingTop: 14, paddingBottom: spacing.sm },
+  multilineInput: { maxHeight: 240, paddingTop: 14, paddingBottom: spacing.sm },
   innerCounter: { alignSelf: 'flex-end', minHeight: 32, justifyContent: 'center' },
   footer: { minHeight: MIN_TOUCH_SIZE, paddingBottom: spacing.md },
 });

@@ -126,5 +126,5 @@ const styles = StyleSheet.create({
     boxShadow: '0 6px 20px #00000033',
   },
   // The action moves below a message that would be narrower than the basis.
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 170, marginVertical: 14 },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 140, marginVertical: 14 },
 });

@@ -5,7 +5,8 @@ import { useWindowDimensions } from 'react-native';
 
 import { Button, IconButton } from '../../design';
 
-// Estimates, in points, of the Chat list's header: its padding and icons, and one character each.
+// Estimates, in points, of the Chat list's header: its padding and icon with a margin for wide
+// scripts, and one character each.
 const FIXED_WIDTH = 145;
 const TITLE_CHARACTER_WIDTH = 18;
 const LABEL_CHARACTER_WIDTH = 8;

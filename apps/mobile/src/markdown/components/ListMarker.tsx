@@ -1,7 +1,7 @@
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon, Text, typography } from '../../design';
 import { getDirectionStyle, type TextDirection } from '../textDirection';
@@ -17,6 +17,7 @@ interface ListMarkerProps {
 
 function TaskMarker({ isChecked }: { isChecked: boolean }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   return (
     <View
       accessible
@@ -24,7 +25,7 @@ function TaskMarker({ isChecked }: { isChecked: boolean }) {
       aria-checked={isChecked}
       aria-disabled
       aria-label={t('common.done')}
-      style={styles.task}
+      style={[styles.task, { height: typography.body.lineHeight * fontScale }]}
     >
       <Icon
         icon={isChecked ? SquareCheck : Square}
@@ -53,5 +54,5 @@ export function ListMarker({ number, isChecked, listDepth, direction }: ListMark
 
 const styles = StyleSheet.create({
   marker: { minWidth: 20 },
-  task: { width: 22, height: typography.body.lineHeight, justifyContent: 'center' },
+  task: { width: 22, justifyContent: 'center' },
 });

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { test as base, expect } from '@playwright/test';
 
 import { Backend } from './backend';
+import { isUnexpectedProblem } from './consoleMessages';
 import { Preview } from './preview';
 
 const SCREENSHOT_DIRECTORY =
@@ -31,8 +32,15 @@ export const test = base.extend<PreviewOptions & Fixtures>({
   app: async ({ page, backend, language }, use) => {
     const uncaughtErrors: string[] = [];
     page.on('pageerror', error => uncaughtErrors.push(error.stack ?? error.message));
+    const consoleProblems: string[] = [];
+    page.on('console', message => {
+      if (isUnexpectedProblem(message)) consoleProblems.push(message.text());
+    });
     await use(new Preview(page, backend, language));
-    expect(uncaughtErrors).toEqual([]);
+    expect({ uncaughtErrors, consoleProblems }).toEqual({
+      uncaughtErrors: [],
+      consoleProblems: [],
+    });
   },
 
   capture: async ({ page }, use, testInfo) => {

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, IconButton, Input, radii, spacing, useTheme } from '../design';
+import { Icon, IconButton, Input, radii, spacing, useIsCompact, useTheme } from '../design';
 import { selectIsOffline, useAppSelector } from '../state';
 
 interface AskFieldProps {
@@ -16,6 +16,7 @@ interface AskFieldProps {
 export function AskField({ onSubmit, onDictate }: AskFieldProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
   const isOffline = useAppSelector(selectIsOffline);
   const [text, setText] = useState('');
   const [isFocused, setIsFocused] = useState(false);
@@ -34,7 +35,7 @@ export function AskField({ onSubmit, onDictate }: AskFieldProps) {
         { backgroundColor: colors.surface, borderColor: isFocused ? colors.accent : colors.border },
       ]}
     >
-      <Icon icon={Sparkles} color="accent" />
+      {!isCompact && <Icon icon={Sparkles} color="accent" />}
       <Input
         testID="ask-input"
         aria-label={t('home.ask')}

@@ -70,6 +70,13 @@ export function MinutesCard({ costMinutes }: { costMinutes?: number }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingTop: spacing.sm },
-  row: { minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  text: { flex: 1 },
+  row: {
+    minHeight: 44,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: spacing.sm,
+  },
+  text: { flex: 1, minWidth: '55%' },
 });

@@ -101,5 +101,5 @@ const styles = StyleSheet.create({
   sharedWidth: { flexGrow: 1, minWidth: '17%' },
   thirdWidth: { minWidth: '33.3%' },
   halfWidth: { minWidth: '50%' },
-  label: { marginBottom: 6, fontSize: 11 },
+  label: { marginBottom: 6, fontSize: 11, lineHeight: 17 },
 });

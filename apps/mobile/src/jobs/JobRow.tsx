@@ -21,26 +21,11 @@ export function JobRow({ job, onPress }: JobRowProps) {
   const status = useJobStatus(job);
   const { isDisabled, errorMessage, cancel, retry } = useJobActions(job);
   const isActive = isJobActive(job);
-  const action = isActive ? (
-    <IconButton
-      testID="job-cancel"
-      icon={X}
-      fill="surfaceRaised"
-      label={t('common.cancel')}
-      isDisabled={isDisabled}
-      onPress={() => cancel()}
-    />
-  ) : (
-    job.canRetry && (
-      <IconButton
-        testID="job-retry"
-        icon={RotateCcw}
-        fill="surfaceRaised"
-        label={t('common.retry')}
-        isDisabled={isDisabled}
-        onPress={() => retry()}
-      />
-    )
+  const actionProps = isActive
+    ? { testID: 'job-cancel', icon: X, label: t('common.cancel'), onPress: () => cancel() }
+    : { testID: 'job-retry', icon: RotateCcw, label: t('common.retry'), onPress: () => retry() };
+  const action = (isActive || job.canRetry) && (
+    <IconButton fill="surfaceRaised" isDisabled={isDisabled} {...actionProps} />
   );
   return (
     <View>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Notice, spacing, Text } from '../design';
+import { Button, Notice, spacing, Text, useHasLargeText } from '../design';
 import { LegalLink } from '../device/LegalLink';
 import type { Plan } from '../native';
 import { selectIsOffline, useAppSelector } from '../state';
@@ -24,6 +24,7 @@ function hasNotice(status: PurchaseStatus): status is keyof typeof NOTICE_TONES 
 export function PurchaseFooter({ plan, purchase }: { plan: Plan | undefined; purchase: Purchase }) {
   const { t } = useTranslation();
   const isOffline = useAppSelector(selectIsOffline);
+  const hasLargeText = useHasLargeText();
   const { status } = purchase;
   // Buying again while the store holds a payment could charge twice.
   const hasOpenPayment = status === 'pending' || status === 'unconfirmed';
@@ -49,7 +50,7 @@ export function PurchaseFooter({ plan, purchase }: { plan: Plan | undefined; pur
           {t(`billing.renewal.${plan.period}`, { price: plan.displayPrice })}
         </Text>
       )}
-      <View style={styles.links}>
+      <View style={[styles.links, hasLargeText && styles.wrappable]}>
         <LegalLink page="terms" style={styles.link}>
           {t('privacy.terms')}
         </LegalLink>
@@ -70,5 +71,6 @@ const styles = StyleSheet.create({
     marginTop: -18,
     marginBottom: -spacing.md,
   },
+  wrappable: { flexWrap: 'wrap' },
   link: { flexShrink: 1, paddingVertical: 14, textAlign: 'center' },
 });

@@ -6,7 +6,7 @@ import { Text } from './Text';
 import { useTheme } from './theme';
 import { spacing } from './tokens';
 import { Touchable } from './Touchable';
-import { useIsCompact } from './windowWidth';
+import { useHasLargeText, useIsCompact } from './windowWidth';
 
 interface HeaderProps {
   title: string;
@@ -32,6 +32,8 @@ export function Header({
 }: HeaderProps) {
   const { colors } = useTheme();
   const isCompact = useIsCompact();
+  const hasLargeText = useHasLargeText();
+  const identityStyle = [styles.identity, hasLargeText && styles.halfWidth];
   const largeVariant = leading || isCompact ? 'heading' : 'title';
   const identity = (
     <>
@@ -65,16 +67,17 @@ export function Header({
       style={[
         styles.header,
         onBack ? styles.compact : styles.large,
+        hasLargeText && styles.wrappable,
         hasBorder && { borderBottomWidth: 1, borderColor: colors.border },
       ]}
     >
       {onBack && <BackButton onPress={onBack} />}
       {onTitlePress ? (
-        <Touchable testID="header-title" style={styles.identity} onPress={onTitlePress}>
+        <Touchable testID="header-title" style={identityStyle} onPress={onTitlePress}>
           {identity}
         </Touchable>
       ) : (
-        <View style={styles.identity}>{identity}</View>
+        <View style={identityStyle}>{identity}</View>
       )}
       {children}
     </View>
@@ -86,5 +89,8 @@ const styles = StyleSheet.create({
   large: { minHeight: 64, paddingStart: spacing.screen, paddingEnd: spacing.screen - 2 },
   compact: { minHeight: 54, paddingStart: spacing.xs, paddingEnd: spacing.md },
   identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  // A labeled action moves below the title when it would leave the title less than half the row.
+  wrappable: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-end' },
+  halfWidth: { minWidth: '50%' },
   titles: { flexShrink: 1, paddingVertical: spacing.xs },
 });

@@ -48,9 +48,11 @@ export function ListRow({
   const isValueWrappable = Boolean(value) && (numberOfLines === undefined || hasLargeText);
   const content = (
     <>
-      {/* Large text needs the picture's width in a row with a subtitle and a control. */}
+      {/* Large text needs the width of a decorative picture in the fullest rows. */}
       {!(hasLargeText && subtitle && trailing) && leading}
-      {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'textMuted'} />}
+      {icon && !(hasLargeText && hasChevron) && (
+        <Icon icon={icon} color={isDestructive ? 'danger' : 'textMuted'} />
+      )}
       <View style={[styles.textsAndValue, isValueWrappable && styles.wrappable]}>
         <View style={isValueWrappable ? styles.wrappableTexts : styles.texts}>
           <Text

@@ -55,7 +55,7 @@ export function Text({
           lineHeight: Math.max(lineHeight, fontSize * JOINED_SCRIPT_LINE_SPACING),
         },
         font && { fontFamily: fonts[font] },
-        isCentered && { textAlign: 'center' },
+        isCentered && { textAlign: 'center', maxWidth: '100%' },
         isTabular && { fontVariant: ['tabular-nums'] },
         style,
       ]}

@@ -7,6 +7,7 @@ import { Input, type InputProps } from './Input';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { MIN_TOUCH_SIZE, radii, spacing } from './tokens';
+import { useHasLargeText } from './windowWidth';
 
 const MULTILINE_MIN_HEIGHT = 100;
 
@@ -42,12 +43,14 @@ export function TextField({
   const counter = maxCodePoints !== undefined && (
     <CharacterCounter text={props.value} maxCodePoints={maxCodePoints} />
   );
+  // Large text moves the counter to a line of its own.
+  const fillStyle = useHasLargeText() ? styles.fullWidth : styles.fill;
   const innerCounter = isLabelHidden && counter;
   return (
     <View style={styles.field}>
       {!isLabelHidden && (
-        <View style={styles.row}>
-          <Text variant="label" color="textMuted" style={styles.fill}>
+        <View style={styles.counterRow}>
+          <Text variant="label" color="textMuted" style={fillStyle}>
             {label}
           </Text>
           {counter}
@@ -87,8 +90,8 @@ export function TextField({
           />
         </View>
         {(footer || innerCounter) && (
-          <View style={[styles.row, styles.footer]}>
-            <View style={[styles.row, styles.fill]}>{footer}</View>
+          <View style={[styles.counterRow, styles.footer]}>
+            <View style={[styles.row, fillStyle]}>{footer}</View>
             {innerCounter && <View style={styles.innerCounter}>{innerCounter}</View>}
           </View>
         )}
@@ -105,7 +108,16 @@ export function TextField({
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  counterRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 10,
+  },
   fill: { flex: 1 },
+  fullWidth: { width: '100%' },
   frame: { borderWidth: 1, borderRadius: radii.control, paddingHorizontal: spacing.lg },
   multilineFrame: { borderRadius: radii.card },
   input: { flex: 1, minHeight: 50 },

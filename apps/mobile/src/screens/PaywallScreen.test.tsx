@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildUser, createFakeServices, renderScreen } from '../../test';
 import { PaywallScreen } from './PaywallScreen';
@@ -36,6 +36,21 @@ test('loads the plans again after the store was unavailable', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
 
   expect(await screen.findByText('$59.99')).toBeOnTheScreen();
+});
+
+test('a double tap starts one purchase', async () => {
+  const { services } = renderScreen(PaywallScreen);
+  services.billing.purchase.mockResolvedValue({ status: 'pending' });
+  await screen.findByText('Yearly');
+  const button = screen.getByRole('button', { name: 'Continue' });
+
+  // Both presses arrive before the render that disables the button.
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+
+  expect(services.billing.purchase).toHaveBeenCalledTimes(1);
 });
 
 test('prevents a second purchase while one is pending', async () => {

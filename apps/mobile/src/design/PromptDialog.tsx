@@ -7,7 +7,10 @@ import { TextField, type TextFieldProps } from './TextField';
 interface PromptDialogProps
   extends
     Omit<DialogProps, 'confirmButton' | 'children'>,
-    Pick<TextFieldProps, 'label' | 'placeholder' | 'maxCodePoints' | 'autoCapitalize' | 'error'> {
+    Pick<
+      TextFieldProps,
+      'label' | 'placeholder' | 'maxCodePoints' | 'autoCapitalize' | 'inputMode' | 'error'
+    > {
   initialValue?: string;
   confirmLabel: string;
   isDestructive?: boolean;
@@ -23,6 +26,7 @@ export function PromptDialog({
   placeholder,
   maxCodePoints,
   autoCapitalize,
+  inputMode,
   error,
   initialValue = '',
   confirmLabel,
@@ -72,6 +76,7 @@ export function PromptDialog({
         placeholder={placeholder}
         maxCodePoints={maxCodePoints}
         autoCapitalize={autoCapitalize}
+        inputMode={inputMode}
         error={error}
         value={text}
         autoFocus

@@ -1,3 +1,4 @@
+export { extractDigits } from './digits';
 export { BYTES_PER_MEGABYTE } from './formatters';
 export { activateLanguage, getActiveLanguage, i18n } from './instance';
 export {

@@ -1,10 +1,11 @@
-import { render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildSyncPage,
   buildUser,
   createFakeApi,
   createFakeServices,
+  getAnnouncements,
   NETWORK_FAILURE,
 } from '../test';
 import { App } from './App';
@@ -40,6 +41,17 @@ test('syncs when an unreachable server answers the probe', async () => {
   render(<App services={await createSignedInServices()} />);
 
   expect(await screen.findByText('Nothing yet — start with a tool')).toBeOnTheScreen();
+});
+
+test('announces going offline once, however many screens are mounted', async () => {
+  createSignedInApi();
+  const services = await createSignedInServices();
+  render(<App services={services} />);
+  fireEvent.press(await screen.findByTestId('tab-Settings'));
+
+  await act(async () => services.network.setConnected(false));
+
+  expect(getAnnouncements()).toEqual(["You're offline"]);
 });
 
 test('sends an unfinished transaction again at launch', async () => {

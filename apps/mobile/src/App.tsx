@@ -6,6 +6,7 @@ import { useFontsLoaded } from './design';
 import type { Services } from './native';
 import { AppNavigation } from './navigation/AppNavigation';
 import { ErrorBoundary } from './navigation/ErrorBoundary';
+import { useOfflineAnnouncement } from './navigation/OfflineBanner';
 import { ConsentSheet } from './settings';
 import {
   createStore,
@@ -18,6 +19,7 @@ import {
 /** Work that continues whichever screen is open. */
 function BackgroundTasks() {
   useConnectivityMonitor();
+  useOfflineAnnouncement();
   useAutomaticSync();
   usePersistence();
   useTransactionRecovery();

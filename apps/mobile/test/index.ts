@@ -4,3 +4,4 @@ export * from './fakeApi';
 export * from './fakeServices';
 export * from './pressByTestId';
 export * from './renderScreen';
+export * from './screenReader';

@@ -1,4 +1,5 @@
 import { cleanupAsync, configure } from '@testing-library/react-native/pure';
+import { AccessibilityInfo } from 'react-native';
 
 import '../src/i18n';
 
@@ -7,6 +8,8 @@ configure({ asyncUtilTimeout: 10_000 });
 
 // The library's own cleanup yields first, which lets an animation update the tree outside `act`.
 afterEach(cleanupAsync);
+
+beforeEach(() => jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear());
 
 // react-native-modal reads `InteractionManager`, whose getter logs a deprecation warning.
 Object.defineProperty(jest.requireActual('react-native'), 'InteractionManager', {

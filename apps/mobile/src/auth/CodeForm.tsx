@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '../api';
-import { Button, Text } from '../design';
+import { Button, ErrorText } from '../design';
 import { useErrorMessage } from '../i18n';
 import { useAppDispatch, useAsyncAction } from '../state';
 import { CodeInput } from './CodeInput';
@@ -43,17 +43,7 @@ export function CodeForm({ email }: { email: string }) {
         hasError={hasErrorCode(error, 'invalid_code')}
         onChange={handleChange}
       />
-      {error !== null && (
-        <Text
-          testID="code-error"
-          role="alert"
-          aria-live="polite"
-          variant="secondary"
-          color="danger"
-        >
-          {getErrorMessage(error)}
-        </Text>
-      )}
+      {error !== null && <ErrorText testID="code-error" message={getErrorMessage(error)} />}
       <Button
         testID="verify-code"
         label={hasErrorCode(error, 'offline') ? t('common.retry') : t('common.continue')}

@@ -19,7 +19,6 @@ export function Banner({ message, icon, color = 'warning', testID }: BannerProps
     <View
       testID={testID}
       role="status"
-      aria-live="polite"
       style={[styles.banner, { backgroundColor: applyOpacity(colors[color]) }]}
     >
       <Icon icon={icon} size={16} color={color} />

@@ -14,6 +14,7 @@ export function ErrorState({ onRetry, testID = 'error-state', ...props }: ErrorS
   return (
     <StateMessage
       testID={testID}
+      isAnnounced
       illustration={<TintedIcon icon={TriangleAlert} color="danger" size={56} />}
       action={
         onRetry && {

@@ -5,9 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from './Button';
 import { applyOpacity } from './colors';
 import { Icon, type IconComponent } from './Icon';
+import { joinDetails } from './joinDetails';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { radii, spacing } from './tokens';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   message: string;
@@ -23,11 +25,11 @@ export function Notice({ message, title, tone = 'info', icon, action, testID }: 
   const { colors } = useTheme();
   const isInfo = tone === 'info';
   const color = isInfo ? 'accent' : tone;
+  useAnnouncement(isInfo ? null : joinDetails(title, message));
   return (
     <View
       testID={testID}
       role={isInfo ? 'status' : 'alert'}
-      aria-live="polite"
       style={[
         styles.notice,
         {

@@ -4,21 +4,32 @@ import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from './Button';
 import { Text } from './Text';
 import { spacing } from './tokens';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface StateMessageProps {
   illustration: ReactNode;
   message: string;
   detail?: string;
   action?: ButtonProps;
+  /** For the outcome of something that the user did, such as a search without results. */
+  isAnnounced?: boolean;
   testID?: string;
 }
 
 /** The centred layout that empty and error states share. */
-export function StateMessage({ illustration, message, detail, action, testID }: StateMessageProps) {
+export function StateMessage({
+  illustration,
+  message,
+  detail,
+  action,
+  isAnnounced = false,
+  testID,
+}: StateMessageProps) {
+  useAnnouncement(isAnnounced ? message : null);
   return (
     <View testID={testID} style={styles.container}>
       {illustration}
-      <View aria-live="polite" style={styles.texts}>
+      <View style={styles.texts}>
         <Text font="semibold" color="textSecondary" isCentered>
           {message}
         </Text>

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CharacterCounter } from './CharacterCounter';
+import { ErrorText } from './ErrorText';
 import { Icon, type IconComponent } from './Icon';
 import { Input, type InputProps } from './Input';
 import { Text } from './Text';
@@ -96,11 +97,7 @@ export function TextField({
           </View>
         )}
       </View>
-      {error ? (
-        <Text role="alert" aria-live="polite" variant="secondary" color="danger">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <ErrorText message={error} /> : null}
     </View>
   );
 }

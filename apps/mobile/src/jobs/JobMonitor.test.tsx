@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildJob, buildSyncPage, renderScreen } from '../../test';
+import { buildJob, buildSyncPage, getAnnouncements, renderScreen } from '../../test';
 import { changesReceived } from '../state';
 import { JobMonitor } from './JobMonitor';
 import { POLL_INTERVAL_MS } from './useJobPolling';
@@ -40,6 +40,15 @@ test('a job that finishes elsewhere shows a toast and does not navigate', () => 
 
   expect(screen.getByText('Ready: red kite over hills')).toBeOnTheScreen();
   expect(getCurrentRoute()?.name).toBe('ScreenUnderTest');
+});
+
+test('a job is announced once when a poll and a sync both report its end', () => {
+  const { store } = renderScreen(JobMonitor, { data: { jobs: [buildJob()] } });
+
+  act(() => void store.dispatch(changesReceived({ jobs: [SUCCEEDED_JOB] })));
+  act(() => void store.dispatch(changesReceived({ jobs: [{ ...SUCCEEDED_JOB, revision: 3 }] })));
+
+  expect(getAnnouncements()).toEqual(['Ready: red kite over hills']);
 });
 
 test('a job that had finished before the first sync shows no toast', () => {

@@ -44,6 +44,8 @@ export function JobProgress({ job }: { job: Job }) {
           <View>
             <ErrorState
               testID="job-stopped"
+              // `JobMonitor` announces the outcome.
+              isAnnounced={false}
               message={job.status === 'failed' ? getErrorMessage(job.error) : t('jobs.canceled')}
               // The message for a provider error already states the refund.
               detail={job.error === 'provider_error' ? undefined : t('jobs.notCharged')}

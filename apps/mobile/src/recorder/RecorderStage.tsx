@@ -1,23 +1,33 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, Text } from '../design';
+import { spacing, Text, useAnnouncement } from '../design';
 
 interface RecorderStageProps {
   graphic: ReactNode;
   title: string;
   hint?: string;
+  /** What a screen reader says about this state; the default is `title`. */
+  announcement?: string;
   children?: ReactNode;
   testID: string;
 }
 
 /** The layout that every recorder state shares. */
-export function RecorderStage({ graphic, title, hint, children, testID }: RecorderStageProps) {
+export function RecorderStage({
+  graphic,
+  title,
+  hint,
+  announcement = title,
+  children,
+  testID,
+}: RecorderStageProps) {
+  useAnnouncement(announcement);
   return (
     <View testID={testID} style={styles.stage}>
       {graphic}
       <View style={styles.caption}>
-        <Text variant="heading" role="heading" aria-live="polite" isCentered>
+        <Text variant="heading" role="heading" isCentered>
           {title}
         </Text>
         {hint && (

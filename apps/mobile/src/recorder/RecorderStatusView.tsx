@@ -105,15 +105,11 @@ export function RecorderStatusView({ onStart }: { onStart: () => void }) {
       return (
         <RecorderStage
           testID="recorder-countdown"
+          announcement={formatNumber(recorder.remainingSec)}
           title={t('recorder.countdownTitle')}
           graphic={
             <RecordDial>
-              <Text
-                variant="display"
-                color="onAccent"
-                aria-live="assertive"
-                maxFontSizeMultiplier={MAX_DIAL_FONT_SCALE}
-              >
+              <Text variant="display" color="onAccent" maxFontSizeMultiplier={MAX_DIAL_FONT_SCALE}>
                 {formatNumber(recorder.remainingSec)}
               </Text>
             </RecordDial>

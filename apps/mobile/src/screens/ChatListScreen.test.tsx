@@ -1,6 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildConversation, buildErrorResponse, renderScreen } from '../../test';
+import {
+  buildConversation,
+  buildErrorResponse,
+  renderScreen,
+  runAccessibilityAction,
+} from '../../test';
 import { groupConversations } from '../chat/list/groupConversations';
 import { ChatListScreen } from './ChatListScreen';
 
@@ -13,9 +18,7 @@ async function renderChatList(conversations = [buildConversation()]) {
 }
 
 async function pressMenuAction(testID) {
-  fireEvent(screen.getByTestId('conversation-row'), 'accessibilityAction', {
-    nativeEvent: { actionName: 'menu' },
-  });
+  runAccessibilityAction(screen.getByTestId('conversation-row'), 'menu');
   fireEvent.press(await screen.findByTestId(testID));
 }
 
@@ -53,6 +56,14 @@ test('a failed rename keeps the typed title and shows the error', async () => {
 
   expect(await screen.findByText('Something went wrong. Try again.')).toBeOnTheScreen();
   expect(screen.getByTestId('dialog-input')).toHaveDisplayValue('Optics');
+});
+
+test('the swipe to delete is an accessibility action', async () => {
+  await renderChatList();
+
+  runAccessibilityAction(screen.getByTestId('conversation-row'), 'delete');
+
+  expect(await screen.findByTestId('chat-list-empty')).toBeOnTheScreen();
 });
 
 test('Undo restores a deleted conversation without a request', async () => {

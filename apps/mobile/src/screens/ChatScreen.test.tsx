@@ -5,7 +5,6 @@ import {
   waitFor,
   waitForElementToBeRemoved,
 } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 
 import {
   buildCharacter,
@@ -15,7 +14,9 @@ import {
   buildMessage,
   buildTranscript,
   createTestStore,
+  getAnnouncements,
   renderScreen,
+  runAccessibilityAction,
 } from '../../test';
 import {
   buildAnswer,
@@ -147,6 +148,22 @@ test('a long-press gives haptic feedback and can delete the message', async () =
   expect(services.haptics.trigger).toHaveBeenCalledWith('impact');
 });
 
+test('the menu of a question is an accessibility action', async () => {
+  await renderChat();
+
+  runAccessibilityAction(screen.getByTestId('question'), 'menu');
+
+  expect(await screen.findByTestId('action-delete')).toBeOnTheScreen();
+});
+
+test('the menu of an answer is an accessibility action of its text', async () => {
+  await renderChat(createChatStore({ answer: buildAnswer({ content: 'Air scatters.' }) }));
+
+  runAccessibilityAction(screen.getByText('Air scatters.'), 'menu');
+
+  expect(await screen.findByTestId('action-delete')).toBeOnTheScreen();
+});
+
 test('Make a song opens Create with the answer cut to the prompt limit', async () => {
   const answer = buildAnswer({ content: `**Rain** falls. ${'la '.repeat(200)}` });
   const { getCurrentRoute } = await renderChat(createChatStore({ answer }));
@@ -207,12 +224,19 @@ describe('a streaming answer', () => {
   });
 
   test('is announced once, when it has finished', async () => {
-    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
     const { write } = await renderStreamingChat();
 
     await write(buildDeltaEvent('Blue'), buildDeltaEvent(' light'), buildEndEvent(finishedAnswer));
 
-    expect(announce.mock.calls).toEqual([[finishedAnswer.content]]);
+    expect(getAnnouncements()).toEqual([finishedAnswer.content]);
+  });
+
+  test('that fails has its error announced once', async () => {
+    const { write } = await renderStreamingChat();
+
+    await write(buildEndEvent({ ...finishedAnswer, status: 'failed', error: 'content_refused' }));
+
+    expect(getAnnouncements()).toEqual(["This request can't be generated"]);
   });
 
   test('is read aloud segment by segment when the chat has that switched on', async () => {

@@ -1,6 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildErrorResponse, buildUser, NETWORK_FAILURE, renderScreen } from '../../test';
+import {
+  buildErrorResponse,
+  buildUser,
+  getAnnouncements,
+  NETWORK_FAILURE,
+  renderScreen,
+} from '../../test';
 import { selectIsSignedIn } from '../state';
 import { CodeScreen } from './CodeScreen';
 
@@ -17,6 +23,15 @@ test('shows an inline error for a wrong code', async () => {
   fireEvent.changeText(screen.getByLabelText('6-digit code'), '123456');
 
   expect(await screen.findByText('That code is wrong or has expired')).toBeOnTheScreen();
+});
+
+test('announces the error for a wrong code', async () => {
+  const { server } = renderCodeScreen();
+  server.respond('POST /auth/verify', buildErrorResponse(401, 'invalid_code'));
+
+  fireEvent.changeText(screen.getByLabelText('6-digit code'), '123456');
+
+  await waitFor(() => expect(getAnnouncements()).toEqual(['That code is wrong or has expired']));
 });
 
 test('retries the same code after the server was unreachable', async () => {

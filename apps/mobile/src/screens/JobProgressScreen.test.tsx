@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildJob, renderScreen } from '../../test';
+import { buildJob, getAnnouncements, renderScreen } from '../../test';
 import type { Job } from '../api';
 import { JobMonitor } from '../jobs';
 import type { RootScreenProps } from '../navigation/types';
@@ -45,6 +45,17 @@ test('a refusal is explained on the screen, without a toast', () => {
 
   expect(screen.getByText("This request can't be generated")).toBeOnTheScreen();
   expect(screen.queryByTestId('toast')).toBeNull();
+});
+
+test.each([
+  ['Ready: red kite over hills', { status: 'succeeded', resultId: 'result-1' }],
+  ["This request can't be generated", { status: 'failed', error: 'content_refused' }],
+] as const)('the outcome "%s" is announced once', (expectedAnnouncement, changes) => {
+  const { updateJob } = renderProgress(buildJob());
+
+  updateJob(changes);
+
+  expect(getAnnouncements()).toEqual([expectedAnnouncement]);
 });
 
 test('a cancel that loses the race with success opens the result', async () => {

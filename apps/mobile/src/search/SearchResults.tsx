@@ -27,7 +27,9 @@ function SearchContent({ search }: { search: SearchState }) {
   const { query, results } = search;
   if (results.length === 0) {
     const message = t('search.noResults', { query });
-    return <EmptyState testID="search-empty" tools={ILLUSTRATION_TOOLS} message={message} />;
+    return (
+      <EmptyState testID="search-empty" tools={ILLUSTRATION_TOOLS} message={message} isAnnounced />
+    );
   }
   const types = [...new Set(results.map(result => result.type))];
   return types.map(type => (

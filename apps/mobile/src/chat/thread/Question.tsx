@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { Button, joinDetails, radii, spacing, Text, useTheme } from '../../design';
+import { Button, ErrorText, joinDetails, radii, spacing, Text, useTheme } from '../../design';
 import { useErrorMessage } from '../../i18n';
 import { detectTextDirection, getDirectionStyle } from '../../markdown';
 import {
@@ -27,9 +27,11 @@ function SendFailure({ message }: { message: UnsentMessage }) {
   const reason = errorCode !== 'offline' && getErrorMessage(errorCode);
   return (
     <View testID="send-failure" style={styles.failure}>
-      <Text role="alert" variant="caption" color="danger" style={styles.shrinkable}>
-        {joinDetails(t('chat.notSent'), reason)}
-      </Text>
+      <ErrorText
+        variant="caption"
+        message={joinDetails(t('chat.notSent'), reason)}
+        style={styles.shrinkable}
+      />
       <Button
         testID="send-retry"
         variant="text"

@@ -13,6 +13,7 @@ import {
   radii,
   spacing,
   Text,
+  useAnnouncement,
   useTheme,
   Waveform,
 } from '../../design';
@@ -48,14 +49,16 @@ export function RecordingStage({ recording }: { recording: AudioRecordingControl
   const [isDiscardVisible, setIsDiscardVisible] = useState(false);
   const isPaused = recording.status === 'paused';
   const statusColor = isPaused ? 'textMuted' : 'recorder';
+  const statusText = isPaused ? t('transcribe.paused') : t('recorder.recordingTitle');
+  useAnnouncement(statusText);
 
   return (
     <>
       <View style={styles.stage}>
         <View style={[styles.status, { borderColor: colors.border }]}>
           <View style={[styles.dot, { backgroundColor: colors[statusColor] }]} />
-          <Text variant="secondary" font="semibold" color={statusColor} aria-live="polite">
-            {isPaused ? t('transcribe.paused') : t('recorder.recordingTitle')}
+          <Text variant="secondary" font="semibold" color={statusColor}>
+            {statusText}
           </Text>
         </View>
         <Text

@@ -43,6 +43,10 @@ test('reading a PDF', async ({ app, page, capture }) => {
   await capture('page');
   await page.getByTestId('page-view-text').click();
   await capture('page-text');
+  await page.getByTestId('page-position').click();
+  await page.getByTestId('dialog-input').fill('2');
+  await capture('page-number');
+  await page.getByTestId('dialog-cancel').click();
 
   await page.route(/\/pages\/2$/, () => undefined);
   await page.getByTestId('page-next').click();

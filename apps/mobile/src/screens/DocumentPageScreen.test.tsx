@@ -47,3 +47,26 @@ test('says that a deleted document is no longer available', () => {
 
   expect(screen.getByText('This is no longer available')).toBeOnTheScreen();
 });
+
+function typePageNumber(text: string) {
+  fireEvent.press(screen.getByRole('button', { name: 'Page 1 of 2' }));
+  fireEvent.changeText(screen.getByTestId('dialog-input'), text);
+}
+
+test.each(['2', '٢'])('opens the page whose number is typed as %s', async text => {
+  renderFirstPage(buildPage(1));
+  typePageNumber(text);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Open page' }));
+
+  expect(await screen.findByLabelText('Page 2')).toBeOnTheScreen();
+});
+
+test.each(['0', '3'])('refuses the page number %s', async text => {
+  renderFirstPage(buildPage(1));
+  await screen.findByLabelText('Page 1');
+
+  typePageNumber(text);
+
+  expect(screen.getByRole('button', { name: 'Open page' })).toBeDisabled();
+});

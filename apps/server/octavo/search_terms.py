@@ -6,6 +6,8 @@ cannot segment Chinese, Japanese or Thai.
 
 from base64 import urlsafe_b64encode
 from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy import Index
@@ -19,6 +21,14 @@ _MAX_POSITION = 16_383
 _MAX_POSITIONS_PER_TERM = 255
 _MAX_TOKEN_COUNT = 40_000
 _POSITION_LABELS = [str(min(number, _MAX_POSITION)) for number in range(1, _MAX_TOKEN_COUNT + 1)]
+
+
+@dataclass(frozen=True)
+class Phrase:
+    """Folded tokens that must be adjacent. If `is_prefix`, the last one may be incomplete."""
+
+    tokens: tuple[str, ...]
+    is_prefix: bool
 
 
 class SearchableMixin:
@@ -49,26 +59,22 @@ def build_search_terms(scope_id: UUID, *texts: str | None) -> str:
     )
 
 
-def build_search_query(scope_id: UUID, query: str) -> str:
-    """Return the tsquery literal for `query`, or an empty string if `query` has no token.
-
-    Each whitespace-separated part of `query` must occur as a phrase, and its last token may be
-    incomplete. No character of `query` acts as an operator.
-    """
+def build_search_query(scope_id: UUID, clauses: Sequence[Sequence[Phrase]]) -> str:
+    """Return the tsquery literal that matches a text with one phrase of each clause."""
     prefix = _build_scope_prefix(scope_id)
-    phrases = (_build_phrase(prefix, part) for part in fold_text(query).split())
-    return " & ".join(f"({phrase})" for phrase in phrases if phrase)
+    alternatives = (
+        " | ".join(_build_phrase_query(prefix, phrase) for phrase in clause) for clause in clauses
+    )
+    return " & ".join(f"({alternative})" for alternative in alternatives)
 
 
-def _build_phrase(prefix: str, part: str) -> str:
-    tokens = tokenize(part)
-    if not tokens:
-        return ""
+def _build_phrase_query(prefix: str, phrase: Phrase) -> str:
+    tokens = phrase.tokens
     terms = [_quote_term(prefix + token) for token in tokens]
     # A final bigram already covers the single character that ends its run.
     if len(tokens) > 1 and len(tokens[-2]) == 2 and is_bigram_run(tokens[-2]):
         return " <-> ".join(terms[:-1])
-    return " <-> ".join(terms) + ":*"
+    return " <-> ".join(terms) + (":*" if phrase.is_prefix else "")
 
 
 def _build_scope_prefix(scope_id: UUID) -> str:

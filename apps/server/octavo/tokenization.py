@@ -20,17 +20,44 @@ _BIGRAM_RUN = regex.compile(rf"{_BIGRAM_CHARACTER}+", regex.V1)
 _WORD = regex.compile(rf"{_WORD_CHARACTER}+", regex.V1)
 _TOKEN = regex.compile(rf"{_WORD_CHARACTER}+|{_BIGRAM_CHARACTER}+|[\p{{P}}\p{{S}}]", regex.V1)
 
-# Marks that users omit when they type. Indic, Thai and kana marks change the word, and stay.
+# Marks that users omit when they type. Other Indic, Thai and kana marks change the word, and stay.
 _OPTIONAL_MARK = regex.compile(
-    r"[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7\u0610-\u061a\u0640\u064b-\u065f\u0670"
+    r"[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7\u0610-\u061a\u0640\u064b-\u065f\u0670\u093c"
     r"\p{Variation_Selector}\p{Cf}]"
 )
 # ASCII needs only `lower`, and folding leaves the common Han characters unchanged.
 _FOLDABLE_RUN = re.compile(r"[^\x00-\x7f\u4e00-\u9fff][^a-zA-Z\u4e00-\u9fff]*")
-# Variants that have no Unicode decomposition.
-_CHARACTER_VARIANTS: dict[int, int | str] = {
-    **str.maketrans("øłđıħىیکة‘’‚ʼ“”„‐‒–—−", "oldihييكه''''\"\"\"-----"),
-    **str.maketrans({"œ": "oe", "æ": "ae"}),
+# Half-width katakana has no voiced letters: "ｶ" and the mark "ﾞ" are two characters for "ガ".
+_HALF_WIDTH_VOICED_KANA = re.compile("[ｦ-ﾝ][ﾞﾟ]")
+# Characters whose decomposition is unusable. "´" is typed as an apostrophe, but decomposes to a
+# space and an accent. A half-width voicing mark becomes part of the letter before it.
+_DECOMPOSITION_OVERRIDES = {"´": "'", "ﾞ": "", "ﾟ": ""}
+# The variants of a character that have no Unicode decomposition.
+_VARIANTS_BY_REPLACEMENT = {
+    "o": "ø",
+    "l": "ł",
+    "d": "đ",
+    "i": "ı",
+    "h": "ħ",
+    "oe": "œ",
+    "ae": "æ",
+    "\N{ARABIC LETTER ALEF}": "ٱ",
+    "\N{ARABIC LETTER YEH}": "ىی",
+    "\N{ARABIC LETTER KAF}": "ک",
+    "\N{ARABIC LETTER HEH}": "ةەہۃ",
+    "\N{DEVANAGARI SIGN ANUSVARA}": "\N{DEVANAGARI SIGN CANDRABINDU}",
+    "'": "‘’‚ʼʻ′\N{HEBREW PUNCTUATION GERESH}",
+    '"': "“”„«»\N{HEBREW PUNCTUATION GERSHAYIM}",
+    "-": "‐‒–—−\N{HEBREW PUNCTUATION MAQAF}",
+    ".": "\N{ARABIC DECIMAL SEPARATOR}",
+    ",": "\N{ARABIC COMMA}\N{ARABIC THOUSANDS SEPARATOR}",
+    "%": "\N{ARABIC PERCENT SIGN}",
+    "?": "\N{ARABIC QUESTION MARK}",
+}
+_CHARACTER_VARIANTS = {
+    ord(variant): replacement
+    for replacement, variants in _VARIANTS_BY_REPLACEMENT.items()
+    for variant in variants
 }
 
 
@@ -39,18 +66,28 @@ def fold_character(character: str) -> str:
     """Return `character` without case and accents, as zero or more characters."""
     if character.isdecimal():
         return str(int(character))
+    if character in _DECOMPOSITION_OVERRIDES:
+        return _DECOMPOSITION_OVERRIDES[character]
     decomposed = unicodedata.normalize("NFKD", character).casefold()
     unaccented = _OPTIONAL_MARK.sub("", decomposed).translate(_CHARACTER_VARIANTS)
     return unicodedata.normalize("NFC", unaccented)
 
 
 def fold_text(text: str) -> str:
-    """Return `text` without case and accents: `fold_character` applied to its NFC form."""
+    """Return `text` without case and accents: `fold_character` applied to its NFC form.
+
+    Stored search terms and postings hold its results, so a change to them needs a migration.
+    """
     return _FOLDABLE_RUN.sub(_fold_run, unicodedata.normalize("NFC", text)).lower()
 
 
 def _fold_run(run: re.Match[str]) -> str:
-    return "".join(map(fold_character, run[0]))
+    return "".join(map(fold_character, _HALF_WIDTH_VOICED_KANA.sub(_compose_kana, run[0])))
+
+
+def _compose_kana(pair: re.Match[str]) -> str:
+    # A letter that has no voiced form loses the mark.
+    return unicodedata.normalize("NFKC", pair[0])[0]
 
 
 def is_word(token: str) -> bool:

@@ -3,10 +3,12 @@
 import re
 import unicodedata
 from bisect import bisect_left, bisect_right
+from collections.abc import Iterable
 from itertools import accumulate, islice
 
 from octavo.search.schemas import TextRange
-from octavo.tokenization import fold_character, fold_text, is_word, tokenize
+from octavo.search_terms import Phrase
+from octavo.tokenization import fold_character, fold_text, is_word
 
 SNIPPET_LENGTH = 160
 # Short enough for the first match to be visible in two lines of full-width characters.
@@ -15,9 +17,10 @@ _ELLIPSIS = "…"
 
 
 class Highlighter:
-    def __init__(self, query: str) -> None:
-        parts = sorted(fold_text(query).split(), key=len, reverse=True)
-        self._pattern = re.compile("|".join(_build_part_pattern(part) for part in parts))
+    def __init__(self, phrases: Iterable[Phrase]) -> None:
+        # The first alternative that matches wins, so the longest phrase comes first.
+        sorted_phrases = sorted(dict.fromkeys(phrases), key=_count_characters, reverse=True)
+        self._pattern = re.compile("|".join(map(_build_phrase_pattern, sorted_phrases)))
 
     def find_spans(self, text: str, limit: int | None = None) -> list[tuple[int, int]]:
         """Return the code point ranges of the matches in `text`, which must be in NFC form."""
@@ -25,7 +28,7 @@ class Highlighter:
         all_spans = (
             match.span()
             for match in self._pattern.finditer(folded_text)
-            if match[0] and not _is_inside_word(folded_text, match.start())
+            if not _is_inside_word(folded_text, match.start())
         )
         spans = list(islice(all_spans, limit))
         if not spans or folded_text == text.lower():
@@ -64,10 +67,20 @@ def normalize_line(text: str) -> str:
     return unicodedata.normalize("NFC", " ".join(text.split()))
 
 
-def _build_part_pattern(part: str) -> str:
+def _list_segments(phrase: Phrase) -> list[str]:
+    """Return the tokens of `phrase` without the overlap of its bigrams."""
+    return [token if is_word(token) else token[0] for token in phrase.tokens]
+
+
+def _count_characters(phrase: Phrase) -> int:
+    return sum(map(len, _list_segments(phrase)))
+
+
+def _build_phrase_pattern(phrase: Phrase) -> str:
     # The index does not record the spaces around a symbol, so "100%" also finds "100 %".
-    tokens = tokenize(part)
-    return r"\s*".join(re.escape(token if is_word(token) else token[0]) for token in tokens)
+    pattern = r"\s*".join(map(re.escape, _list_segments(phrase)))
+    is_whole_word = not phrase.is_prefix and is_word(phrase.tokens[-1])
+    return rf"{pattern}\b" if is_whole_word else pattern
 
 
 def _is_inside_word(text: str, offset: int) -> bool:

@@ -3,6 +3,7 @@
 import unicodedata
 from bisect import bisect_right
 from collections.abc import Iterator, Sequence
+from itertools import chain
 from typing import Any
 from uuid import UUID
 
@@ -14,18 +15,20 @@ from octavo.database import db
 from octavo.retrieval.sources import SourceKind, build_search_scope
 from octavo.search import queries
 from octavo.search.highlighting import Highlighter, normalize_line
+from octavo.search.parsing import parse_query
 from octavo.search.schemas import SearchResult, SearchResultType
-from octavo.search_terms import build_search_query
+from octavo.search_terms import Phrase, build_search_query
 
 _Row = Row[*tuple[Any, ...]]
 
 
 def search_content(user_id: UUID, query: str) -> list[SearchResult]:
     """Return results grouped by type. In each group, title matches precede content matches."""
-    if not build_search_query(user_id, query):
+    clauses = parse_query(query)
+    if not clauses:
         return []
     db.session.execute(queries.PREFER_INDEXES)
-    search = _Search(user_id, query)
+    search = _Search(user_id, clauses)
     return [
         *search.find_conversations(),
         *search.find_documents(),
@@ -35,10 +38,10 @@ def search_content(user_id: UUID, query: str) -> list[SearchResult]:
 
 
 class _Search:
-    def __init__(self, user_id: UUID, query: str) -> None:
+    def __init__(self, user_id: UUID, clauses: list[list[Phrase]]) -> None:
         self._user_id = user_id
-        self._query = query
-        self._highlighter = Highlighter(query)
+        self._clauses = clauses
+        self._highlighter = Highlighter(chain.from_iterable(clauses))
 
     def find_conversations(self) -> Iterator[SearchResult]:
         for row in self._read_rows(queries.CONVERSATION_TITLES):
@@ -86,7 +89,7 @@ class _Search:
         scope_id = build_search_scope(self._user_id, kind) if kind else self._user_id
         parameters = {
             "user_id": self._user_id,
-            "tsquery": build_search_query(scope_id, self._query),
+            "tsquery": build_search_query(scope_id, self._clauses),
         }
         return db.session.connection().execute(statement, parameters).all()
 

@@ -12,6 +12,8 @@ from tests.support.assertions import assert_field_error
 from tests.support.chat import send_message
 from tests.support.documents import insert_document, insert_transcript
 
+PERSIAN_SEPARATORS = ["\N{ZERO WIDTH NON-JOINER}", " ", ""]
+
 
 def search(account, query):
     response = account.client.get("/search", query_string={"query": query})
@@ -104,6 +106,18 @@ def test_song_is_found_by_prompt_and_lyrics(account, insert_song, query, expecte
         ("开源软件政策", "软件", ["软件"]),
         ("开源软件政策", "策", ["策"]),
         ("東京タワーに行く", "タワー", ["タワー"]),
+        ("ﾊﾟﾘのｶﾞｲﾄﾞﾌﾞｯｸ", "ガイド", ["ｶﾞｲﾄﾞ"]),
+        ("パリのガイドブック", "ｶﾞｲﾄﾞ", ["ガイド"]),
+        ("パリのガイドブック", "カ\u3099イト\u3099", ["ガイド"]),
+        ("این کتاب یک است", "كتاب يك", ["کتاب", "یک"]),
+        ("در خانۀ ما", "خانه", ["خانۀ"]),
+        ("بسم ٱلله", "الله", ["ٱلله"]),
+        ("رشد ۳٫۵٪ بود", "3.5%", ["۳٫۵٪"]),
+        ("Room 204", "٢٠٤", ["204"]),
+        ("חיילי צה״ל", 'צה"ל', ["צה״ל"]),
+        ("हाँ, ज़रूर", "हां जरूर", ["हाँ", "ज़रूर"]),
+        ("De l´eau", "l’eau", ["l´eau"]),
+        ("Роман «Идиот»", '"идиот"', ["«Идиот»"]),
         ("ช้างกินอ้อยทุกวัน", "อ้อย", ["อ้อย"]),
         ("Save 100% now", "100%", ["100%"]),
         ("Save 100% now", "%", ["%"]),
@@ -125,6 +139,9 @@ def test_match_is_found_and_highlighted(account, text, query, expected_highlight
         ("Any text", "%"),
         ("snake-case", "snake_case"),
         ("软件和件政", "软件政"),
+        ("ｶｲﾄ", "ガイド"),
+        ("من تجربة", "منتج"),
+        ("note book", "notebook"),
         ("Only puffins", "puffins gannets"),
         ("Any text", "\u200b"),
     ],
@@ -133,6 +150,27 @@ def test_similar_text_does_not_match(account, text, query):
     insert_document(account, [text])
 
     assert search(account, query) == []
+
+
+@pytest.mark.parametrize("text_separator", PERSIAN_SEPARATORS)
+@pytest.mark.parametrize("query_separator", PERSIAN_SEPARATORS)
+def test_persian_word_matches_with_any_separator(account, text_separator, query_separator):
+    word = f"نرم{text_separator}افزار"
+    insert_document(account, [f"این {word} آزاد است"])
+
+    [result] = search(account, f"نرم{query_separator}افزار آزاد")
+
+    assert " ".join(read_highlights(result)) == f"{word} آزاد"
+
+
+@pytest.mark.parametrize(("text_separator", "query_separator"), [("\u200c", " "), (" ", "\u200c")])
+def test_persian_word_of_three_parts_matches(account, text_separator, query_separator):
+    parts = ["نرم", "افزار", "ها"]
+    insert_document(account, [text_separator.join(parts)])
+
+    [result] = search(account, query_separator.join(parts))
+
+    assert read_highlights(result) == [text_separator.join(parts)]
 
 
 def test_snippet_of_a_long_text_shows_the_match(account):

@@ -10,9 +10,10 @@ from apiflask import APIFlask, HTTPError
 from flask import Response, jsonify, request
 from werkzeug.exceptions import HTTPException
 
-from octavo.errors import ApiError, ErrorCode, ErrorResponse
+from octavo.errors import ApiError, ErrorCode
 from octavo.integrations.errors import IntegrationUnavailableError
 from octavo.mail import MailError
+from octavo.schemas import ErrorResponse
 from octavo.storage import StorageError
 
 logger = logging.getLogger(__name__)

@@ -1,10 +1,11 @@
-"""The error codes of the API and the exception that carries one to the client."""
+"""The error codes of the API and the exception that carries one to the client.
 
+Decoder subprocesses import this module, so it imports only the standard library.
+"""
+
+from collections.abc import Mapping
 from enum import StrEnum
 from http import HTTPStatus
-from typing import Any
-
-from octavo.schemas import ApiModel
 
 
 class ErrorCode(StrEnum):
@@ -74,14 +75,6 @@ _STATUS_BY_CODE = {
 }
 
 
-class ErrorResponse(ApiModel):
-    """The body of every error response. `message` is for developers and is never shown."""
-
-    code: ErrorCode
-    message: str
-    details: dict[str, Any]
-
-
 class ApiError(Exception):
     """Ends the request with an error response and rolls back the open transaction."""
 
@@ -90,12 +83,12 @@ class ApiError(Exception):
         code: ErrorCode,
         message: str | None = None,
         *,
-        details: dict[str, Any] | None = None,
+        details: Mapping[str, object] | None = None,
         retry_after_seconds: int | None = None,
     ) -> None:
         self.code = code
         self.message = message or code.replace("_", " ")
-        self.details = details or {}
+        self.details = dict(details or {})
         self.retry_after_seconds = retry_after_seconds
         super().__init__(self.message)
 

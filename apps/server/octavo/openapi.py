@@ -9,7 +9,7 @@ from apiflask import APIFlask
 from pydantic.alias_generators import to_camel
 from werkzeug.routing import Rule
 
-from octavo.errors import ErrorResponse
+from octavo.schemas import ErrorResponse
 
 JsonObject = dict[str, Any]
 

@@ -8,6 +8,8 @@ from annotated_types import GroupedMetadata, MaxLen, MinLen
 from pydantic import BaseModel, BeforeValidator, ConfigDict
 from pydantic.alias_generators import to_camel
 
+from octavo.errors import ErrorCode
+
 BYTES_PER_MB = 1_048_576
 
 # PostgreSQL cannot store NUL, and UTF-8 cannot encode a lone surrogate.
@@ -24,6 +26,14 @@ class ApiModel(BaseModel):
         from_attributes=True,
         allow_inf_nan=False,
     )
+
+
+class ErrorResponse(ApiModel):
+    """The body of every error response. `message` is for developers and is never shown."""
+
+    code: ErrorCode
+    message: str
+    details: dict[str, object]
 
 
 def remove_unstorable_characters(text: str) -> str:

@@ -7,18 +7,14 @@ from uuid import uuid4
 from dev.stand_in.speech import SECONDS_PER_CHARACTER, synthesize_humming
 from dev.stand_in.synthesis.lecture import LECTURE_SENTENCES
 from octavo.accounts.models import User
+from octavo.audio.process import join_speech
 from octavo.capabilities import require_capability
 from octavo.database import db
 from octavo.revisions import increment_revision
 from octavo.services import get_settings
-from octavo.transcripts.builders import (
-    build_transcript_source,
-    encode_playback_audio,
-    prepare_transcript,
-)
-from octavo.transcripts.chunks import write_chunks
+from octavo.transcripts.builders import build_transcript_source, prepare_transcript
 from octavo.transcripts.models import Segment
-from octavo.transcripts.transcription import Transcription
+from octavo.transcripts.transcription import Transcription, split_recording
 
 TITLE = "Lecture 7: Ocean currents"
 
@@ -43,10 +39,10 @@ def seed_transcripts(user: User) -> None:
         audio_path, playback_path = Path(directory, "audio"), Path(directory, "playback.m4a")
         audio_path.write_bytes(_synthesize_lecture())
         settings = require_capability(get_settings().transcription)
-        chunks = write_chunks(settings, audio_path, segments[-1]["end_sec"], Path(directory))
-        encode_playback_audio(chunks, playback_path)
+        audio = split_recording(settings, audio_path, segments[-1]["end_sec"], Path(directory))
+        join_speech(audio, playback_path)
         source = build_transcript_source(user.id, uuid4())
         transcription = Transcription("en", segments)
-        add_rows = prepare_transcript(source, TITLE, chunks, transcription, playback_path)
+        add_rows = prepare_transcript(source, TITLE, audio, transcription, playback_path)
     add_rows(increment_revision(user.id))
     db.session.commit()

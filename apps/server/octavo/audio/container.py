@@ -12,7 +12,7 @@ from octavo.errors import ApiError, ErrorCode
 # Playlist and concatenation demuxers are left out: they make FFmpeg open other files and URLs.
 _DEMUXERS = "mp3,mov,wav,aac,flac,ogg,matroska"
 # FFmpeg raises the same error for an unknown format and for a damaged file of a known one.
-_SIGNATURE_PATTERN = re.compile(rb"....ftyp|RIFF....WAVE|ID3", re.DOTALL)
+_SIGNATURE_PATTERN = re.compile(rb"....ftyp|RIFF....WAVE|ID3|fLaC|OggS", re.DOTALL)
 
 
 @contextmanager

@@ -53,7 +53,12 @@ def _resample_frames(
     # A resampler accepts one input format, and concatenated MP3 files change it mid-stream.
     for _, similar_frames in groupby(frames, _get_input_format):
         resampler = av.AudioResampler(
-            "s16", sample_format.layout, sample_format.rate_hz, frame_size=sample_format.rate_hz
+            "s16",
+            sample_format.layout,
+            sample_format.rate_hz,
+            frame_size=sample_format.rate_hz,
+            # The default of one thread per core would count toward the address space limit.
+            threads=1,
         )
         for frame in similar_frames:
             yield from resampler.resample(frame)

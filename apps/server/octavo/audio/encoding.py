@@ -8,6 +8,7 @@ import numpy as np
 from av.audio.stream import AudioStream
 
 from octavo.audio.decoding import SampleFormat, Samples
+from octavo.audio.results import M4A_MIME_TYPE
 
 
 @dataclass(frozen=True)
@@ -23,8 +24,8 @@ WAV = Encoding("wav", "pcm_s16le", "audio/wav")
 # M4A seeks to the exact sample, whereas variable-bit-rate MP3 can miss by seconds. PyAV's MP3
 # encoder also overflows its output buffer at the end of a stream above about 100 kbit/s.
 _M4A_OPTIONS = {"movflags": "faststart"}
-MUSIC_M4A = Encoding("ipod", "aac", "audio/mp4", {"b": "192k", "aac_coder": "fast"}, _M4A_OPTIONS)
-SPEECH_M4A = Encoding("ipod", "aac", "audio/mp4", {"b": "40k", "aac_coder": "fast"}, _M4A_OPTIONS)
+MUSIC_M4A = Encoding("ipod", "aac", M4A_MIME_TYPE, {"b": "192k", "aac_coder": "fast"}, _M4A_OPTIONS)
+SPEECH_M4A = Encoding("ipod", "aac", M4A_MIME_TYPE, {"b": "40k", "aac_coder": "fast"}, _M4A_OPTIONS)
 
 
 def encode_audio(

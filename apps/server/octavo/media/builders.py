@@ -5,24 +5,25 @@ from io import BytesIO
 from pathlib import Path
 from uuid import UUID
 
-import numpy as np
 import thash
 from PIL import Image
 
-from octavo.audio.decoding import MUSIC_FORMAT, decode_audio
-from octavo.audio.encoding import MUSIC_M4A, encode_audio
-from octavo.audio.levels import compute_waveform, measure_levels
+from octavo.audio.process import convert_song
+from octavo.audio.results import M4A_MIME_TYPE
 from octavo.database import db
-from octavo.errors import ApiError, ErrorCode
 from octavo.jobs.inputs import AspectRatio, ImageInput, MusicInput, VideoInput
 from octavo.media.images import crop_to_ratio, encode_jpeg, encode_thumbnail
 from octavo.media.models import MediaItem, MediaType
 from octavo.media.songwriting import SongText
-from octavo.media.videos import decode_video
 from octavo.providers.music import MAX_SONG_DURATION_SEC
 from octavo.search_terms import build_search_terms
 from octavo.services import get_services
 from octavo.storage import build_row_prefix
+from octavo.subprocesses import Decoder
+
+VIDEO_TIMEOUT_SECONDS = 120
+
+_video_decoder = Decoder("octavo.media.video_converter", max_process_count=2)
 
 
 def build_image_item(
@@ -46,7 +47,8 @@ def build_image_item(
 def build_video_item(
     user_id: UUID, media_id: UUID, video_input: VideoInput, path: Path
 ) -> MediaItem:
-    video = decode_video(path)
+    poster_path = path.with_name("poster.bmp")
+    output = _video_decoder.run(path, poster_path, timeout_seconds=VIDEO_TIMEOUT_SECONDS)
     item = MediaItem(
         user_id=user_id,
         id=media_id,
@@ -54,34 +56,31 @@ def build_video_item(
         mime_type="video/mp4",
         prompt=video_input.prompt,
         aspect_ratio=AspectRatio(video_input.aspect_ratio),
-        duration_sec=round(video.duration_sec, 2),
+        duration_sec=round(float(output), 2),
     )
     item.file_key = _store_file(item, "video.mp4", path.read_bytes(), item.mime_type)
-    _attach_preview(item, video.poster)
+    with Image.open(poster_path) as poster:
+        _attach_preview(item, poster)
     return item
 
 
 def build_song_item(
     user_id: UUID, media_id: UUID, music_input: MusicInput, song_text: SongText, path: Path
 ) -> MediaItem:
-    blocks = list(decode_audio(path, MUSIC_FORMAT, MAX_SONG_DURATION_SEC))
-    if not blocks:
-        raise ApiError(ErrorCode.FILE_DAMAGED)
-    levels = np.concatenate([measure_levels(block, MUSIC_FORMAT) for block in blocks])
+    output_path = path.with_name("song.m4a")
+    song = convert_song(path, output_path, MAX_SONG_DURATION_SEC)
     item = MediaItem(
         user_id=user_id,
         id=media_id,
         type=MediaType.SONG,
-        mime_type=MUSIC_M4A.mime_type,
+        mime_type=M4A_MIME_TYPE,
         prompt=music_input.prompt,
         title=song_text.title,
         lyrics=song_text.lyrics,
         genre=music_input.genre,
-        duration_sec=round(sum(map(len, blocks)) / MUSIC_FORMAT.rate_hz, 2),
-        waveform=compute_waveform(levels),
+        duration_sec=song.duration_sec,
+        waveform=song.waveform,
     )
-    output_path = path.with_name("song.m4a")
-    encode_audio(blocks, MUSIC_FORMAT, MUSIC_M4A, output_path)
     item.file_key = _store_file(item, output_path.name, output_path.read_bytes(), item.mime_type)
     return item
 

@@ -1,10 +1,12 @@
-"""Image decoding and encoding. Imports only Pillow, so that the photo converter starts quickly."""
+"""Image decoding and encoding. Imports little, so that the photo converter starts quickly."""
 
 from io import BytesIO
 from pathlib import Path
 
 from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
 from pillow_heif import register_heif_opener
+
+from octavo.errors import ApiError, ErrorCode
 
 MAX_PIXEL_COUNT = 100_000_000
 THUMBNAIL_EDGE_PIXELS = 384
@@ -16,30 +18,24 @@ register_heif_opener(thumbnails=False, depth_images=False, aux_images=False)
 Image.MAX_IMAGE_PIXELS = MAX_PIXEL_COUNT
 
 
-class ImageError(Exception):
-    """An image that cannot be used. `code` is the value of the matching API error code."""
-
-    def __init__(self, code: str) -> None:
-        super().__init__(code)
-        self.code = code
-
-
 def decode_image(path: Path, max_edge_pixels: int) -> Image.Image:
     """Return upright, opaque sRGB pixels that carry no metadata."""
     try:
         with Image.open(path, formats=_ACCEPTED_FORMATS) as source:
             if source.width * source.height > MAX_PIXEL_COUNT:
-                raise ImageError("image_too_large")
+                raise ApiError(ErrorCode.IMAGE_TOO_LARGE)
             image = _expand_to_8_bit_channels(source)
             image.thumbnail((max_edge_pixels, max_edge_pixels), Image.Resampling.LANCZOS)
             image = ImageOps.exif_transpose(image)
     except UnidentifiedImageError as error:
-        code = "file_damaged" if _has_accepted_signature(path) else "unsupported_file"
-        raise ImageError(code) from error
+        is_damaged = _has_accepted_signature(path)
+        raise ApiError(
+            ErrorCode.FILE_DAMAGED if is_damaged else ErrorCode.UNSUPPORTED_FILE
+        ) from error
     except Image.DecompressionBombError as error:
-        raise ImageError("image_too_large") from error
+        raise ApiError(ErrorCode.IMAGE_TOO_LARGE) from error
     except (OSError, ValueError, EOFError, SyntaxError, RuntimeError) as error:
-        raise ImageError("file_damaged") from error
+        raise ApiError(ErrorCode.FILE_DAMAGED) from error
     # A new image has an empty `info`, which drops EXIF, XMP, comments and the color profile.
     opaque_image = Image.new("RGB", image.size, "white")
     alpha = image.convert("RGBA").getchannel("A") if image.has_transparency_data else None
@@ -81,7 +77,7 @@ def crop_to_ratio(image: Image.Image, ratio_width: int, ratio_height: int) -> Im
     """Return the largest centered region whose sides have exactly the given ratio."""
     scale = min(image.width // ratio_width, image.height // ratio_height)
     if scale == 0:
-        raise ImageError("file_damaged")
+        raise ApiError(ErrorCode.FILE_DAMAGED)
     width, height = ratio_width * scale, ratio_height * scale
     left, top = (image.width - width) // 2, (image.height - height) // 2
     return image.crop((left, top, left + width, top + height))

@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import BaseModel
 
 from octavo.accounts.models import User
+from octavo.audio.process import join_speech
 from octavo.capabilities import require_capability
 from octavo.jobs.handlers import JobContext, JobHandler, JobResult
 from octavo.jobs.models import Job, JobType
@@ -12,14 +13,9 @@ from octavo.quota.models import QuotaType
 from octavo.services import get_services, get_settings
 from octavo.storage import build_row_prefix
 from octavo.task_queue import SLOW_QUEUE
-from octavo.transcripts.builders import (
-    build_transcript_source,
-    encode_playback_audio,
-    prepare_transcript,
-)
-from octavo.transcripts.chunks import write_chunks
+from octavo.transcripts.builders import build_transcript_source, prepare_transcript
 from octavo.transcripts.models import Transcript
-from octavo.transcripts.transcription import transcribe_chunks
+from octavo.transcripts.transcription import split_recording, transcribe_chunks
 
 
 class TranscriptionInput(BaseModel):
@@ -48,16 +44,16 @@ class TranscriptionHandler(JobHandler):
         upload_path, playback_path = directory / "upload", directory / "playback.m4a"
         upload_key = build_upload_key(context.user_id, job_input.upload_job_id)
         get_services().storage.download_file(upload_key, upload_path)
-        chunks = write_chunks(settings, upload_path, job_input.duration_sec, directory)
+        audio = split_recording(settings, upload_path, job_input.duration_sec, directory)
         # Encoding overlaps the wait for the provider.
         with ThreadPoolExecutor(1) as executor:
-            encoding = executor.submit(encode_playback_audio, chunks, playback_path)
+            encoding = executor.submit(join_speech, audio, playback_path)
             transcription = transcribe_chunks(
-                settings, chunks, context.abort_signal, context.report_progress
+                settings, audio.chunks, context.abort_signal, context.report_progress
             )
             encoding.result()
         source = build_transcript_source(context.user_id, context.job_id)
-        add_rows = prepare_transcript(source, context.title, chunks, transcription, playback_path)
+        add_rows = prepare_transcript(source, context.title, audio, transcription, playback_path)
         return JobResult(context.job_id, add_rows)
 
     def release_intermediates(self, job: Job) -> None:

@@ -8,7 +8,7 @@ from werkzeug.datastructures import FileStorage
 
 from octavo.accounts.auth import require_ai_consent
 from octavo.accounts.models import User
-from octavo.audio.probe import measure_audio_duration
+from octavo.audio.process import measure_duration
 from octavo.capabilities import require_capability
 from octavo.database import db, get_utc_now
 from octavo.errors import ApiError, ErrorCode
@@ -44,7 +44,7 @@ def submit_transcription(user: User, request: CreateTranscriptRequest) -> Job:
     db.session.commit()
     with NamedTemporaryFile(prefix="octavo-audio-") as upload_file:
         request.file.save(upload_file.name)
-        full_duration_sec = measure_audio_duration(Path(upload_file.name))
+        full_duration_sec = measure_duration(Path(upload_file.name))
         duration_sec = min(full_duration_sec, 60 * (request.max_minutes or math.inf))
         cost_minutes = calculate_cost_minutes(duration_sec)
         _check_cost(user, request.id, cost_minutes, full_duration_sec)

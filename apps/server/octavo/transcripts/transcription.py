@@ -5,18 +5,19 @@ from collections.abc import Callable, Sequence
 from concurrent.futures import ThreadPoolExecutor, as_completed
 from dataclasses import dataclass
 from pathlib import Path
-from tempfile import TemporaryDirectory
 
-from octavo.capabilities import require_capability
+from octavo.audio.process import split_speech
+from octavo.audio.results import AudioChunk, SplitAudio
 from octavo.errors import ApiError, ErrorCode
 from octavo.providers.media_settings import TranscriptionSettings
 from octavo.providers.transcription import Recognition, RecognizedSegment, recognize_speech
 from octavo.providers.transport import AbortSignal
 from octavo.schemas import remove_unstorable_characters
-from octavo.services import get_settings
-from octavo.transcripts.chunks import AudioChunk, write_chunks
 from octavo.transcripts.languages import normalize_language
 from octavo.transcripts.models import Segment
+
+# With a model that returns no timestamps, each chunk becomes one segment.
+MAX_UNTIMED_CHUNK_SEC = 15
 
 
 @dataclass(frozen=True)
@@ -29,12 +30,13 @@ class Transcription:
         return " ".join(segment["text"] for segment in self.segments)
 
 
-def transcribe_file(path: Path, max_duration_sec: float) -> Transcription:
-    """Transcribe a short recording within a request."""
-    settings = require_capability(get_settings().transcription)
-    with TemporaryDirectory(prefix="octavo-audio-") as directory:
-        chunks = write_chunks(settings, path, max_duration_sec, Path(directory))
-        return transcribe_chunks(settings, chunks, AbortSignal(), lambda _fraction: None)
+def split_recording(
+    settings: TranscriptionSettings, path: Path, max_duration_sec: float, output_directory: Path
+) -> SplitAudio:
+    max_chunk_sec = settings.max_chunk_seconds
+    if not settings.has_timestamps:
+        max_chunk_sec = min(max_chunk_sec, MAX_UNTIMED_CHUNK_SEC)
+    return split_speech(path, output_directory, max_duration_sec, max_chunk_sec)
 
 
 def transcribe_chunks(

@@ -9,7 +9,7 @@ import av
 import numpy as np
 from PIL import Image
 
-from octavo.audio.decoding import SPEECH_FORMAT
+from octavo.audio.decoding import SPEECH_FORMAT, SampleFormat
 from octavo.audio.encoding import WAV, Encoding, encode_audio
 
 MP3 = Encoding("mp3", "libmp3lame", "audio/mpeg", {"b": "48k"})
@@ -48,6 +48,15 @@ def create_audio(duration_sec, tone_spans=None, encoding=WAV):
         return file.read()
 
 
+def create_silent_flac(duration_sec, rate_hz):
+    """Return a small file. At a `rate_hz` of 1, each of its frames decodes to up to 2 GB."""
+    encoding = Encoding("flac", "flac", "audio/flac", {"frame_size": "65535"})
+    with NamedTemporaryFile() as file:
+        blocks = [np.zeros((rate_hz * 60, 1), np.int16)] * (duration_sec // 60)
+        encode_audio(blocks, SampleFormat(rate_hz, "mono"), encoding, Path(file.name))
+        return file.read()
+
+
 def create_screen_recording(has_sound):
     """Return an MP4 file with two seconds of video."""
     output = BytesIO()
@@ -67,6 +76,11 @@ def create_screen_recording(has_sound):
 def measure_duration(content):
     with av.open(BytesIO(content)) as container:
         return container.duration / av.time_base
+
+
+def post_dictation(account, content, **fields):
+    data = {"file": (BytesIO(content), "dictation.wav")} | fields
+    return account.client.post("/dictations", data=data)
 
 
 def post_transcript(account, content, file_name="Lecture 7.wav", **fields):

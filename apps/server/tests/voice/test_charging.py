@@ -1,15 +1,14 @@
 """Speech and dictation are charged on delivery, so a crash before it costs nothing."""
 
 from concurrent.futures import ThreadPoolExecutor
-from io import BytesIO
 
 import pytest
 
 from octavo.quota.limits import FREE_LIMITS
 from octavo.quota.models import QuotaType
-from tests.api.operations import create_valid_file
 from tests.support.accounts import get_used_quota
 from tests.support.chat import send_message
+from tests.support.media_files import create_audio, post_dictation
 
 
 class SimulatedCrash(BaseException):
@@ -20,16 +19,11 @@ def raise_crash(*_arguments):
     raise SimulatedCrash
 
 
-def post_dictation(account):
-    form = {"file": (BytesIO(create_valid_file("dictations")), "dictation.wav")}
-    return account.client.post("/dictations", data=form)
-
-
 def test_crash_during_dictation_costs_nothing(account, monkeypatch):
-    monkeypatch.setattr("octavo.voice.dictation.transcribe_file", raise_crash)
+    monkeypatch.setattr("octavo.voice.dictation.transcribe_chunks", raise_crash)
 
     with pytest.raises(SimulatedCrash):
-        post_dictation(account)
+        post_dictation(account, create_audio(1))
 
     assert get_used_quota(account, "dictation") == 0
 
@@ -49,6 +43,6 @@ def test_concurrent_dictations_do_not_exceed_the_limit(create_account, stand_in)
     stand_in.configure_faults(delay_ms=300)
 
     with ThreadPoolExecutor() as executor:
-        responses = list(executor.map(post_dictation, [account] * 2))
+        responses = list(executor.map(post_dictation, [account] * 2, [create_audio(1)] * 2))
 
     assert sorted(response.status_code for response in responses) == [200, 402]

@@ -1,16 +1,10 @@
-from io import BytesIO
-
 import pytest
 
 from octavo.quota.models import QuotaType
 from tests.support.accounts import get_used_quota
 from tests.support.assertions import assert_error
 from tests.support.jobs import list_stored_keys
-from tests.support.media_files import create_audio
-
-
-def post_dictation(account, content):
-    return account.client.post("/dictations", data={"file": (BytesIO(content), "dictation.wav")})
+from tests.support.media_files import create_audio, post_dictation
 
 
 def test_dictation_returns_text_and_stores_nothing(account, storage):

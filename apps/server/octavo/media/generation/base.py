@@ -9,7 +9,6 @@ from octavo.errors import ApiError
 from octavo.jobs.handlers import JobContext, JobHandler, JobResult
 from octavo.jobs.models import Job
 from octavo.media.builders import add_media_item
-from octavo.media.images import ImageError
 from octavo.media.models import MediaItem
 from octavo.providers.errors import ProviderError
 from octavo.providers.moderation import moderate_text
@@ -49,5 +48,5 @@ def convert_decoding_errors() -> Iterator[None]:
     """Report a generated file that does not decode as the provider's failure, not the user's."""
     try:
         yield
-    except (ImageError, ApiError) as error:
+    except ApiError as error:
         raise ProviderError(f"Generated file is invalid: {error.code}") from error

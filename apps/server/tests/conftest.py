@@ -8,7 +8,8 @@ import pytest
 from sqlalchemy.orm import Session
 
 from dev.accounts import create_user
-from dev.app import create_dev_app, create_dev_services
+from dev.app import create_dev_app
+from dev.services import create_dev_services
 from dev.settings import DevSettings
 from dev.stack.environment import create_temporary_environment
 from dev.stand_in.app import create_app as create_stand_in_app

@@ -2,7 +2,8 @@ import dataclasses
 
 import pytest
 
-from dev.app import create_dev_app, create_dev_services
+from dev.app import create_dev_app
+from dev.services import create_dev_services
 from octavo.database import db
 from tests.support.accounts import create_signed_in_client
 

@@ -43,6 +43,7 @@ PERIODIC_TASKS = {
     "octavo.jobs.tasks.delete_expired_jobs": timedelta(hours=1),
     "octavo.media.tasks.delete_expired_photos": timedelta(minutes=10),
     "octavo.voice.tasks.delete_expired_narrations": timedelta(hours=1),
+    "octavo.voice.tasks.delete_expired_dictations": timedelta(minutes=10),
 }
 
 # Tasks that always run on the slow queue. A job selects its queue when it is enqueued.

@@ -855,6 +855,8 @@ export type Dictation = {
   text: string;
 };
 export type CreateDictationRequest = {
+  /** A repeat within an hour returns the first text and is not charged. */
+  id?: string | null;
   file: Blob;
 };
 export type SignInResponse = {

@@ -1,4 +1,5 @@
 from sqlalchemy import Index
+from sqlalchemy.orm import Mapped
 
 from octavo.revisions import OwnedRow
 
@@ -8,3 +9,12 @@ class Narration(OwnedRow):
 
     __tablename__ = "narrations"
     __table_args__ = (Index(None, "created_at"),)
+
+
+class Dictation(OwnedRow):
+    """The charged result of a dictation, kept for a client that repeats its request."""
+
+    __tablename__ = "dictations"
+    __table_args__ = (Index(None, "created_at"),)
+
+    text: Mapped[str]

@@ -16,7 +16,7 @@ from octavo.voice.dictation import transcribe_dictation
 from octavo.voice.schemas import (
     CreateDictationRequest,
     CreateSpeechSegmentRequest,
-    Dictation,
+    DictationSchema,
     SpeechSegment,
     VoiceList,
     VoicePreview,
@@ -71,9 +71,9 @@ def create_speech_segment(id: UUID, body: CreateSpeechSegmentRequest) -> SpeechS
 @blueprint.auth_required(auth)
 @accept_upload(max_mb=MAX_DICTATION_MB)
 @blueprint.input(CreateDictationRequest, location="files", arg_name="body")
-@blueprint.output(Dictation)
-def create_dictation(body: CreateDictationRequest) -> Dictation:
+@blueprint.output(DictationSchema)
+def create_dictation(body: CreateDictationRequest) -> DictationSchema:
     """Transcribe a recording of at most 60 seconds."""
     user = get_current_user()
     require_ai_consent(user)
-    return Dictation(text=transcribe_dictation(user, body.file))
+    return DictationSchema(text=transcribe_dictation(user, body.id, body.file))

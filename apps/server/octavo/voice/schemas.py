@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from apiflask.fields import UploadFile
 from pydantic import Field
 
@@ -30,8 +32,12 @@ class SpeechSegment(ApiModel):
 
 
 class CreateDictationRequest(ApiModel):
+    id: UUID | None = Field(
+        default=None,
+        description="A repeat within an hour returns the first text and is not charged.",
+    )
     file: UploadFile
 
 
-class Dictation(ApiModel):
+class DictationSchema(ApiModel):
     text: str

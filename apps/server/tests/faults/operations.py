@@ -67,8 +67,10 @@ def read_answer_aloud(client):
 
 
 def dictate_message(client):
-    files = {"file": create_valid_file("dictations")}
-    if response := client.send_once("POST", "/dictations", PROVIDER_ERROR_CODES, files=files):
+    """Every request is repeated, as after a lost response."""
+    form = {"data": {"id": client.create_id()}, "files": {"file": create_valid_file("dictations")}}
+    client.send("POST", "/dictations", allowed_codes=PROVIDER_ERROR_CODES, **form)
+    if response := client.send("POST", "/dictations", allowed_codes=PROVIDER_ERROR_CODES, **form):
         client.ledger.dictated_texts.append(response.json()["text"])
 
 

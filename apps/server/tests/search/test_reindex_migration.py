@@ -5,13 +5,10 @@ from contextlib import contextmanager
 from unittest import mock
 
 import pytest
-from alembic.migration import MigrationContext
-from alembic.operations import Operations
-from alembic.script import ScriptDirectory
 
-from octavo.database import MIGRATIONS_DIRECTORY, db
 from tests.support.chat import send_message
 from tests.support.documents import insert_document
+from tests.support.migrations import run_migration
 
 # The first text has half-width voicing marks, and the second a nukta.
 TEXTS_AND_QUERIES = [("ｶﾞｲﾄﾞ", "ガイド"), ("ज़मीन", "जमीन")]
@@ -24,16 +21,6 @@ def use_previous_folding():
         "octavo.tokenization._fold_run", lambda run: unicodedata.normalize("NFKD", run[0])
     ):
         yield
-
-
-def run_migration(app):
-    migration = ScriptDirectory(str(MIGRATIONS_DIRECTORY)).get_revision("0002").module
-    with (
-        app.app_context(),
-        db.engine.begin() as connection,
-        Operations.context(MigrationContext.configure(connection)),
-    ):
-        migration.upgrade()
 
 
 def search(account, query):
@@ -49,7 +36,7 @@ def test_same_rows_are_found_as_in_a_new_account(app, create_populated_account, 
     insert_document(new_account, ["Intro", text], file_name=f"{text}.pdf")
     assert search(old_account, query) == []
 
-    run_migration(app)
+    run_migration(app, "0002")
 
     results, expected_results = (
         [(item["type"], item["title"], item["page"]) for item in search(account, query)]
@@ -63,7 +50,7 @@ def test_question_finds_its_page(app, account):
     with use_previous_folding():
         document_id = insert_document(account, [*["यह एक घर है।"] * 10, "यह ज़मीन है।"])
 
-    run_migration(app)
+    run_migration(app, "0002")
 
     answer = send_message(account, "ज़मीन", documentId=document_id).answer
     assert answer["sourceChunks"][0]["page"] == 11
@@ -73,6 +60,6 @@ def test_other_words_of_an_indexed_text_are_still_found(app, account):
     with use_previous_folding():
         insert_document(account, ["Intro", "Puffins ｶﾞｲﾄﾞ"])
 
-    run_migration(app)
+    run_migration(app, "0002")
 
     assert [item["page"] for item in search(account, "puffins")] == [2]

@@ -10,7 +10,7 @@ from octavo.retrieval.models import SectionSummary, SourceIndex
 from octavo.signing import encrypt_text
 from tests.support.documents import post_document
 from tests.support.jobs import submit_job
-from tests.support.media_files import create_audio, post_photo, post_transcript
+from tests.support.media_files import create_audio, post_dictation, post_photo, post_transcript
 from tests.support.pdfs import build_pdf
 
 
@@ -42,6 +42,8 @@ def populate_account(app, account, tasks, text):
     ids["jobs"] = ids["media"]
     ids["documents"] = post_document(account, build_pdf([[text] * 8]), f"{text}.pdf").json["id"]
     ids["transcripts"] = post_transcript(account, create_audio(2), title=text).json["id"]
+    ids["dictations"] = str(uuid.uuid4())
+    post_dictation(account, create_audio(0.2), id=ids["dictations"])
     tasks.run_queued()
 
     _post(account, "/characters", id=ids["characters"], name=text, persona=text)

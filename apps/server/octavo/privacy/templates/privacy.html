@@ -34,7 +34,8 @@
   <dt>Your content</dt>
   <dd>
     Chats, characters, creations, PDFs, and transcripts with their audio, until you delete them.
-    Location and camera details are removed from photos.
+    Location and camera details are removed from photos. The text of a dictation is kept for about
+    an hour, in case it doesn't reach your phone. Its audio is not kept.
   </dd>
   <dt>Your subscription</dt>
   <dd>The plan, its dates and the store's purchase number. We never see your payment details.</dd>

@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
-import { ScreenBannerContext, ThemeProvider, ToastProvider } from './design';
+import { ScreenBannerContext, ScrimProvider, ThemeProvider, ToastProvider } from './design';
 import { type Services, ServicesProvider, useServices } from './native';
 import { OfflineBanner } from './navigation/OfflineBanner';
 import { type AppStore, selectThemePreference, useAppSelector } from './state';
@@ -33,6 +33,9 @@ interface AppProvidersProps {
 }
 
 export function AppProviders({ services, store, children }: AppProvidersProps) {
+  const [isScreenReaderEnabled, setIsScreenReaderEnabled] = useState(false);
+  useEffect(() => services.screenReader.subscribe(setIsScreenReaderEnabled), [services]);
+
   return (
     <ServicesProvider value={services}>
       <StoreProvider store={store}>
@@ -41,7 +44,11 @@ export function AppProviders({ services, store, children }: AppProvidersProps) {
             <KeyboardProvider>
               <PreferredThemeProvider>
                 <ScreenBannerContext value={SCREEN_BANNER}>
-                  <ToastProvider>{children}</ToastProvider>
+                  <ScrimProvider>
+                    <ToastProvider isScreenReaderEnabled={isScreenReaderEnabled}>
+                      {children}
+                    </ToastProvider>
+                  </ScrimProvider>
                 </ScreenBannerContext>
               </PreferredThemeProvider>
             </KeyboardProvider>

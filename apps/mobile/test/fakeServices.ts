@@ -171,6 +171,7 @@ function createDefaultServices() {
       pickPhotos: async () => ({ status: 'picked', photos }),
       takePhoto: async () => ({ status: 'picked', photos }),
     }),
+    screenReader: mockMethods<Services['screenReader']>({ subscribe: () => () => {} }),
     screenRecorder: createFakeScreenRecorder(),
     secureStorage: createMemoryStorage(),
     share: mockMethods<Services['share']>({

@@ -37,6 +37,8 @@ export async function createBrowserServices(apiUrl: string): Promise<Services> {
     network: system.network,
     permissions: system.permissions,
     photoPicker,
+    // A web page cannot detect a screen reader.
+    screenReader: { subscribe: () => () => {} },
     screenRecorder: createBrowserScreenRecorder(),
     secureStorage: createBrowserStorage('octavo.keychain.'),
     share: system.share,

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
 import { useDismissalHandler } from './modalLifecycle';
+import { useScrim } from './Scrim';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { durationsMs, radii, spacing } from './tokens';
@@ -39,6 +40,7 @@ export function Sheet({ isVisible, onClose, onClosed, title, children, testID }:
   const [contentHeight, setContentHeight] = useState(0);
   const height = Math.min(contentHeight + HANDLE_HEIGHT, maxHeight);
   const handleDismissal = useDismissalHandler(onClosed);
+  useScrim(isVisible);
 
   // The library keeps the `onClose` of its first render for the drag gesture.
   const latestProps = useRef({ isVisible, onClose });
@@ -81,7 +83,7 @@ export function Sheet({ isVisible, onClose, onClosed, title, children, testID }:
       }}
       customAvoidingViewProps={{ behavior: 'padding' }}
       customStyles={{
-        wrapper: { backgroundColor: colors.scrim, paddingTop: insets.top },
+        wrapper: { backgroundColor: 'transparent', paddingTop: insets.top },
         container: [styles.container, { backgroundColor: colors.surface }],
         draggableIcon: { backgroundColor: colors.track },
       }}

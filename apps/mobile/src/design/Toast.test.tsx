@@ -2,8 +2,10 @@ import { act, fireEvent, renderHook, screen } from '@testing-library/react-nativ
 
 import { ToastProvider, useToast } from './Toast';
 
-function showUndoToast() {
-  const { result } = renderHook(useToast, { wrapper: ToastProvider });
+function showUndoToast({ isScreenReaderEnabled = false } = {}) {
+  const { result } = renderHook(useToast, {
+    wrapper: props => <ToastProvider isScreenReaderEnabled={isScreenReaderEnabled} {...props} />,
+  });
   const onExpire = jest.fn();
   act(() =>
     result.current({ message: 'Deleted', action: { label: 'Undo', onPress: jest.fn() }, onExpire })
@@ -20,6 +22,14 @@ test('a toast expires after its duration', () => {
   act(() => jest.advanceTimersByTime(10_000));
 
   expect(onExpire).toHaveBeenCalledTimes(1);
+});
+
+test('a toast offers its action for longer under a screen reader', () => {
+  showUndoToast({ isScreenReaderEnabled: true });
+
+  act(() => jest.advanceTimersByTime(10_000));
+
+  expect(screen.getByText('Undo')).toBeOnTheScreen();
 });
 
 test('a toast expires when another replaces it', () => {

@@ -19,6 +19,8 @@ import { durationsMs, radii, spacing } from './tokens';
 
 const DURATION_MS = 3000;
 const DURATION_WITH_ACTION_MS = 6000;
+/** A screen reader's user hears the message first, and then has to navigate to the action. */
+const DURATION_WITH_SCREEN_READER_MS = 30_000;
 /** Clears the tab bar with the Generate button, the chat composer and the viewer's actions. */
 const BOTTOM_OFFSET = 164;
 
@@ -41,7 +43,17 @@ export function useToast(): ShowToast {
   return showToast;
 }
 
-export function ToastProvider({ children }: { children: ReactNode }) {
+function getDurationMs(toast: ToastOptions, isScreenReaderEnabled: boolean): number {
+  if (!toast.action) return DURATION_MS;
+  return isScreenReaderEnabled ? DURATION_WITH_SCREEN_READER_MS : DURATION_WITH_ACTION_MS;
+}
+
+interface ToastProviderProps {
+  isScreenReaderEnabled?: boolean;
+  children: ReactNode;
+}
+
+export function ToastProvider({ isScreenReaderEnabled = false, children }: ToastProviderProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<ToastOptions | null>(null);
@@ -59,12 +71,9 @@ export function ToastProvider({ children }: { children: ReactNode }) {
       return;
     }
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(
-      () => replaceToast(null),
-      toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS
-    );
+    const timer = setTimeout(() => replaceToast(null), getDurationMs(toast, isScreenReaderEnabled));
     return () => clearTimeout(timer);
-  }, [toast, replaceToast]);
+  }, [toast, isScreenReaderEnabled, replaceToast]);
 
   function handleActionPress() {
     pendingOnExpire.current = undefined;

@@ -33,6 +33,7 @@ export { PromptDialog } from './PromptDialog';
 export { Pulse } from './Pulse';
 export { RoundAction } from './RoundAction';
 export { Screen, ScreenBannerContext } from './Screen';
+export { ScrimProvider } from './Scrim';
 export { SearchField, SearchFieldButton } from './SearchField';
 export { SectionLabel } from './SectionLabel';
 export { SegmentedControl } from './SegmentedControl';

@@ -18,6 +18,7 @@ export type * from './localization';
 export type * from './network';
 export type * from './photoPicker';
 export type * from './results';
+export type * from './screenReader';
 export type * from './screenRecorder';
 export type * from './share';
 export type * from './splash';

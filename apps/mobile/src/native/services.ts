@@ -17,6 +17,7 @@ import type { LocalizationService } from './localization';
 import type { NetworkService } from './network';
 import type { PermissionService } from './permissions';
 import type { PhotoPickerService } from './photoPicker';
+import type { ScreenReaderService } from './screenReader';
 import type { ScreenRecorderService } from './screenRecorder';
 import type { ShareService } from './share';
 import type { SplashService } from './splash';
@@ -43,6 +44,7 @@ export interface Services {
   network: NetworkService;
   permissions: PermissionService;
   photoPicker: PhotoPickerService;
+  screenReader: ScreenReaderService;
   screenRecorder: ScreenRecorderService;
   secureStorage: StringStorage;
   share: ShareService;

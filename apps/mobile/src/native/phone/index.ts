@@ -23,7 +23,15 @@ import { PhoneVideoPlayer } from './PhoneVideoPlayer';
 import { photoPicker } from './photoPicker';
 import { secureStorage } from './secureStorage';
 import { share } from './share';
-import { clipboard, createNetwork, haptics, links, localization, splash } from './system';
+import {
+  clipboard,
+  createNetwork,
+  haptics,
+  links,
+  localization,
+  screenReader,
+  splash,
+} from './system';
 
 /** Call once, before the root component is registered. */
 export function createPhoneServices(
@@ -50,6 +58,7 @@ export function createPhoneServices(
     network: createNetwork(),
     permissions,
     photoPicker,
+    screenReader,
     screenRecorder:
       Platform.OS === 'ios' ? createIosScreenRecorder() : createAndroidScreenRecorder(),
     secureStorage,

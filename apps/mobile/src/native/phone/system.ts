@@ -1,7 +1,7 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import NetInfo from '@react-native-community/netinfo';
 import { reloadAppAsync } from 'expo';
-import { I18nManager, Linking } from 'react-native';
+import { AccessibilityInfo, I18nManager, Linking } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { trigger } from 'react-native-haptic-feedback';
 import { getLocales } from 'react-native-localize';
@@ -11,6 +11,7 @@ import type { HapticsService } from '../haptics';
 import type { LinkService } from '../links';
 import type { LocalizationService } from '../localization';
 import type { NetworkService } from '../network';
+import type { ScreenReaderService } from '../screenReader';
 import type { SplashService } from '../splash';
 
 const HAPTIC_TYPES = {
@@ -43,6 +44,14 @@ export const localization: LocalizationService = {
     I18nManager.forceRTL(direction === 'rtl');
   },
   restart: () => reloadAppAsync(),
+};
+
+export const screenReader: ScreenReaderService = {
+  subscribe(listener) {
+    void AccessibilityInfo.isScreenReaderEnabled().then(listener);
+    const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', listener);
+    return () => subscription.remove();
+  },
 };
 
 export function createNetwork(): NetworkService {

@@ -2,8 +2,9 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import type { ColorName } from './colors';
+import { timings } from './motion';
 import { useTheme } from './theme';
-import { durationsMs, radii } from './tokens';
+import { radii } from './tokens';
 
 interface ProgressBarProps {
   /** From 0 to 1. */
@@ -25,7 +26,7 @@ export function ProgressBar({
   const { colors } = useTheme();
   const percent = Math.round(Math.min(Math.max(progress, 0), 1) * 100);
   const fillStyle = useAnimatedStyle(() => ({
-    width: withTiming(`${percent}%` as const, { duration: durationsMs.slow }),
+    width: withTiming(`${percent}%` as const, timings.slow),
   }));
   return (
     <View

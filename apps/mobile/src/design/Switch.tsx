@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { timings } from './motion';
 import { useTheme } from './theme';
-import { durationsMs, radii } from './tokens';
+import { radii } from './tokens';
 import { Touchable } from './Touchable';
 
 const THUMB_TRAVEL = 20;
@@ -12,7 +13,7 @@ export function SwitchTrack({ value }: { value: boolean }) {
   const { colors, isRtl } = useTheme();
   const offset = Number(value) * (isRtl ? -THUMB_TRAVEL : THUMB_TRAVEL);
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(offset, { duration: durationsMs.fast }) }],
+    transform: [{ translateX: withTiming(offset, timings.fast) }],
   }));
   return (
     <View style={[styles.track, { backgroundColor: value ? colors.accent : colors.track }]}>

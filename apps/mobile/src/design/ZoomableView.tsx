@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { durationsMs } from './tokens';
+import { timings } from './motion';
 import { clampOffset, scaleOffset } from './zoomGeometry';
 
 const MAX_SCALE = 5;
@@ -60,7 +60,7 @@ export function ZoomableView({ aspectRatio, children }: ZoomableViewProps) {
     .numberOfTaps(2)
     .onEnd(({ x, y }) => {
       const scale = zoom.get().scale > 1 ? 1 : DOUBLE_TAP_SCALE;
-      zoom.set(withTiming(computeZoomAt(scale, x, y), { duration: durationsMs.normal }));
+      zoom.set(withTiming(computeZoomAt(scale, x, y), timings.normal));
     });
 
   const zoomStyle = useAnimatedStyle(() => {

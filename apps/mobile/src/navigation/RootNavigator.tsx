@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { CharacterDetailScreen } from '../screens/CharacterDetailScreen';
 import { CharacterEditorScreen } from '../screens/CharacterEditorScreen';
@@ -31,9 +32,12 @@ function selectPhase(state: RootState): 'firstLaunch' | 'signedOut' | 'signedIn'
 
 export function RootNavigator() {
   const phase = useAppSelector(selectPhase);
+  const isMotionReduced = useReducedMotion();
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+    >
       {phase === 'signedOut' && (
         <Stack.Group>
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
@@ -47,7 +51,7 @@ export function RootNavigator() {
           <Stack.Screen
             name="Paywall"
             component={PaywallScreen}
-            options={{ animation: 'slide_from_bottom' }}
+            options={{ animation: isMotionReduced ? 'none' : 'slide_from_bottom' }}
           />
           <Stack.Screen name="JobProgress" component={JobProgressScreen} />
           <Stack.Screen name="MediaViewer" component={MediaViewerScreen} />

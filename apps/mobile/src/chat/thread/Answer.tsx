@@ -27,6 +27,9 @@ import {
 import { useCitationRenderer, type CitationSource } from '../citations/useCitationRenderer';
 import { useMenuTrigger } from '../useMenuTrigger';
 
+/** A touch that starts a scroll must not dim the answer. */
+const PRESS_DELAY_MS = 200;
+
 export function PendingAnswer() {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -127,7 +130,8 @@ export const Answer = memo(function Answer({ message, onMenuRequest, ...source }
       testID={isStreaming ? 'answer-streaming' : 'answer'}
       accessible={false}
       tabIndex={-1}
-      style={styles.answer}
+      style={({ pressed }) => [styles.answer, pressed && !isStreaming && styles.pressed]}
+      unstable_pressDelay={PRESS_DELAY_MS}
       onLongPress={isStreaming ? undefined : onLongPress}
     >
       {renderContent()}
@@ -144,6 +148,7 @@ export const Answer = memo(function Answer({ message, onMenuRequest, ...source }
 
 const styles = StyleSheet.create({
   answer: { gap: spacing.md },
+  pressed: { opacity: 0.65 },
   pending: { height: 24, justifyContent: 'center' },
   dot: { width: 12, height: 12, borderRadius: radii.full },
 });

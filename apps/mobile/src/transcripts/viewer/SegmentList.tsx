@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { TranscriptSegment } from '../../api';
 import { applyOpacity, radii, spacing, Text, Touchable, useTheme } from '../../design';
@@ -49,12 +50,17 @@ export function SegmentList({ segments, activeIndex, onSegmentPress }: SegmentLi
   const listRef = useRef<FlashListRef<TranscriptSegment>>(null);
   const lastDragTimeMs = useRef(0);
   const [isLoaded, setIsLoaded] = useState(false);
+  const isAnimated = !useReducedMotion();
 
   useEffect(() => {
     if (!isLoaded || activeIndex < 0 || Date.now() - lastDragTimeMs.current < FOLLOW_DELAY_MS)
       return;
-    void listRef.current?.scrollToIndex({ index: activeIndex, viewPosition: 0.3, animated: true });
-  }, [activeIndex, isLoaded]);
+    void listRef.current?.scrollToIndex({
+      index: activeIndex,
+      viewPosition: 0.3,
+      animated: isAnimated,
+    });
+  }, [activeIndex, isAnimated, isLoaded]);
 
   return (
     <FlashList

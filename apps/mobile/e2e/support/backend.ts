@@ -12,7 +12,7 @@ export interface Account {
   user: { id: string; email: string };
 }
 
-export interface FaultConfig {
+interface FaultConfig {
   failureMode?: 'error' | 'refusal' | 'timeout' | 'disconnect' | null;
   delayMs?: number;
   tokenIntervalMs?: number;

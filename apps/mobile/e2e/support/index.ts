@@ -1,5 +1,5 @@
 export { expect } from '@playwright/test';
 
-export type { Account, AccountOptions, Backend } from './backend';
+export type { Account, Backend } from './backend';
 export { test, type PreviewOptions } from './fixtures';
 export { Preview } from './preview';

@@ -6,7 +6,7 @@ import { useTheme } from './theme';
 import { radii } from './tokens';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export interface IconButtonProps
+interface IconButtonProps
   extends
     Omit<TouchableProps, 'children'>,
     Pick<IconProps, 'icon' | 'color' | 'isFilled' | 'isDirectional'> {

@@ -24,7 +24,7 @@ const DURATION_WITH_SCREEN_READER_MS = 30_000;
 /** Clears the tab bar with the Generate button, the chat composer and the viewer's actions. */
 const BOTTOM_OFFSET = 164;
 
-export interface ToastOptions {
+interface ToastOptions {
   message: string;
   action?: { label: string; onPress: () => void };
   /** Called when the toast times out or is replaced without its action having been pressed. */

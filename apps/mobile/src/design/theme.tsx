@@ -2,7 +2,7 @@ import { createContext, useContext, useMemo, type ReactNode } from 'react';
 
 import { palettes, type Colors, type ColorScheme } from './colors';
 
-export interface Theme {
+interface Theme {
   colorScheme: ColorScheme;
   colors: Colors;
   isRtl: boolean;

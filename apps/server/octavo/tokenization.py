@@ -25,8 +25,9 @@ _OPTIONAL_MARK = regex.compile(
     r"[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7\u0610-\u061a\u0640\u064b-\u065f\u0670\u093c"
     r"\p{Variation_Selector}\p{Cf}]"
 )
-# ASCII needs only `lower`, and folding leaves the common Han characters unchanged.
-_FOLDABLE_RUN = re.compile(r"[^\x00-\x7f\u4e00-\u9fff][^a-zA-Z\u4e00-\u9fff]*")
+# ASCII needs only `lower`. Folding leaves common CJK punctuation, kana, Han and Hangul unchanged.
+_UNCHANGED_CJK = "、。ぁ-ゖァ-ー\\u4e00-\\u9fff가-힣"
+_FOLDABLE_RUN = re.compile(rf"[^\x00-\x7f{_UNCHANGED_CJK}][^a-zA-Z{_UNCHANGED_CJK}]*")
 # Half-width katakana has no voiced letters: "ｶ" and the mark "ﾞ" are two characters for "ガ".
 _HALF_WIDTH_VOICED_KANA = re.compile("[ｦ-ﾝ][ﾞﾟ]")
 # Characters whose decomposition is unusable. "´" is typed as an apostrophe, but decomposes to a
@@ -78,6 +79,8 @@ def fold_text(text: str) -> str:
 
     Stored search terms and postings hold its results, so a change to them needs a migration.
     """
+    if text.isascii():
+        return text.lower()
     return _FOLDABLE_RUN.sub(_fold_run, unicodedata.normalize("NFC", text)).lower()
 
 

@@ -13,6 +13,8 @@ _parser = MarkdownIt("commonmark").enable(["table", "strikethrough"])
 _DISPLAY_MATH_PATTERN = re.compile(r"\$\$.{1,2000}?\$\$|^\\\[.{1,2000}?\\\]", re.S | re.M)
 _INLINE_MATH_PATTERN = re.compile(r"\$(?=\S)([^$\n]{1,200})(?<=\S)\$(?!\d)")
 _MARKER_PATTERN = re.compile(r"^\[[ xX]\] | ?\[(?:p\. \d+|\d+(?::\d\d){1,2})\]|\*\*")
+# One line that starts with a letter and has no character of Markdown or maths syntax.
+_PLAIN_LINE_PATTERN = re.compile(r"[^\W\d_][^\n\r\0*_`~\[<&\\$]*")
 
 
 def _get_inline_text(token: Token) -> str:
@@ -26,6 +28,8 @@ def _get_inline_text(token: Token) -> str:
 
 def extract_paragraphs(markdown: str) -> list[str]:
     """Return the text of each block, without code blocks, display maths, URLs or citations."""
+    if _PLAIN_LINE_PATTERN.fullmatch(markdown):
+        return [markdown.strip()]
     tokens = _parser.parse(_DISPLAY_MATH_PATTERN.sub("", markdown))
     paragraphs = (_get_inline_text(token) for token in tokens if token.type == "inline")
     return [paragraph for paragraph in paragraphs if paragraph]

@@ -4,7 +4,7 @@ import re
 import unicodedata
 from bisect import bisect_left, bisect_right
 from collections.abc import Iterable
-from itertools import accumulate, islice
+from itertools import accumulate
 
 from octavo.search.schemas import TextRange
 from octavo.search_terms import Phrase
@@ -25,13 +25,14 @@ class Highlighter:
     def find_spans(self, text: str, limit: int | None = None) -> list[tuple[int, int]]:
         """Return the code point ranges of the matches in `text`, which must be in NFC form."""
         folded_text = fold_text(text)
-        all_spans = (
-            match.span()
-            for match in self._pattern.finditer(folded_text)
-            if not _is_inside_word(folded_text, match.start())
-        )
-        spans = list(islice(all_spans, limit))
-        if not spans or folded_text == text.lower():
+        spans = []
+        for match in self._pattern.finditer(folded_text):
+            start, end = match.span()
+            if not _is_inside_word(folded_text, start):
+                spans.append((start, end))
+                if len(spans) == limit:
+                    break
+        if not spans or folded_text == text.lower() or _has_same_offsets(text):
             return spans
         # Folding changes lengths: "ß" becomes "ss", and an Arabic vowel mark disappears.
         folded_ends = list(accumulate(map(len, map(fold_character, text))))
@@ -44,13 +45,17 @@ class Highlighter:
         ]
 
     def find_ranges(self, text: str) -> list[TextRange]:
-        return [
-            TextRange(start=_count_utf16_units(text[:start]), end=_count_utf16_units(text[:end]))
-            for start, end in self.find_spans(text)
-        ]
+        spans = self.find_spans(text)
+        if spans and _count_utf16_units(text) > len(text):
+            spans = [
+                (_count_utf16_units(text[:start]), _count_utf16_units(text[:end]))
+                for start, end in spans
+            ]
+        return [TextRange(start=start, end=end) for start, end in spans]
 
     def find_first_offset(self, text: str) -> int:
-        return next((start for start, _ in self.find_spans(text, limit=1)), 0)
+        spans = self.find_spans(text, limit=1)
+        return spans[0][0] if spans else 0
 
     def build_snippet(self, text: str) -> str:
         """Return one line of `text` that starts shortly before the first match."""
@@ -85,6 +90,10 @@ def _build_phrase_pattern(phrase: Phrase) -> str:
 
 def _is_inside_word(text: str, offset: int) -> bool:
     return offset > 0 and is_word(text[offset - 1]) and is_word(text[offset])
+
+
+def _has_same_offsets(text: str) -> bool:
+    return all(len(fold_character(character)) == 1 for character in set(text))
 
 
 def _count_utf16_units(text: str) -> int:

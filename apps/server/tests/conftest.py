@@ -60,6 +60,16 @@ def shared_app(settings):
         db.engine.dispose()
 
 
+@pytest.fixture(scope="module")
+def second_app(settings):
+    """Another API process, as far as shared state goes. It has room for one stream."""
+    settings = settings.model_copy(update={"max_chat_stream_count": 1})
+    app = create_dev_app(settings, create_dev_services(settings))
+    yield app
+    with app.app_context():
+        db.engine.dispose()
+
+
 def delete_all_data(app):
     with app.app_context():
         tables = reversed(Base.metadata.sorted_tables)

@@ -17,6 +17,7 @@ from octavo.retrieval.passages import read_page_text
 from octavo.retrieval.sources import Source, SourceKind
 from octavo.revisions import get_owned_row
 from octavo.services import get_services
+from octavo.storage_usage import record_stored_bytes
 
 MAX_CONCURRENT_RENDER_COUNT = 4
 RENDER_SLOT_TIMEOUT_SECONDS = 5
@@ -47,6 +48,7 @@ def _get_image_url(document: Document, page: int) -> str | None:
         if image is None:
             return None
         storage.upload_stream(key, BytesIO(image), "image/jpeg")
+        record_stored_bytes(document.user_id, len(image))
     return storage.create_signed_url(key)
 
 

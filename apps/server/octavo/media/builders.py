@@ -19,6 +19,7 @@ from octavo.providers.music import MAX_SONG_DURATION_SEC
 from octavo.search_terms import build_search_terms
 from octavo.services import get_services
 from octavo.storage import build_row_prefix
+from octavo.storage_usage import record_stored_bytes
 from octavo.subprocesses import Decoder
 
 VIDEO_TIMEOUT_SECONDS = 120
@@ -100,4 +101,5 @@ def _attach_preview(item: MediaItem, image: Image.Image) -> None:
 def _store_file(item: MediaItem, file_name: str, content: bytes, content_type: str) -> str:
     key = build_row_prefix(item.user_id, MediaItem.__tablename__, item.id) + file_name
     get_services().storage.upload_stream(key, BytesIO(content), content_type)
+    record_stored_bytes(item.user_id, len(content))
     return key

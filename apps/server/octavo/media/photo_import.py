@@ -13,8 +13,8 @@ from octavo.media.photos import store_photo
 from octavo.media.service import get_library_image
 from octavo.revisions import find_owned_row
 from octavo.services import get_services
+from octavo.storage_usage import record_stored_bytes, reserve_storage
 from octavo.subprocesses import Decoder
-from octavo.uploads import reserve_storage
 
 CONVERSION_TIMEOUT_SECONDS = 30
 MAX_CONCURRENT_CONVERSION_COUNT = 2
@@ -32,7 +32,10 @@ def import_uploaded_photo(user_id: UUID, photo_id: UUID, upload: FileStorage) ->
         source_path, output_path = Path(directory, "source"), Path(directory, "output")
         upload.save(source_path)
         _converter.run(source_path, output_path, timeout_seconds=CONVERSION_TIMEOUT_SECONDS)
-        return store_photo(user_id, photo_id, output_path.read_bytes())
+        jpeg = output_path.read_bytes()
+        # The upload was counted, and a JPEG can be many times the size of its HEIC source.
+        record_stored_bytes(user_id, max(0, len(jpeg) - source_path.stat().st_size))
+    return store_photo(user_id, photo_id, jpeg)
 
 
 def copy_library_image(user_id: UUID, photo_id: UUID, media_id: UUID) -> Photo:

@@ -12,6 +12,7 @@ from octavo.retrieval.sources import Source, SourceKind
 from octavo.search_terms import build_search_terms
 from octavo.services import get_services
 from octavo.storage import build_row_prefix
+from octavo.storage_usage import record_stored_bytes
 from octavo.transcripts.models import Transcript
 from octavo.transcripts.transcription import Transcription
 
@@ -29,6 +30,7 @@ def prepare_transcript(
     audio_key = build_row_prefix(source.user_id, Transcript.__tablename__, source.id) + "audio.m4a"
     with playback_path.open("rb") as stream:
         get_services().storage.upload_stream(audio_key, stream, M4A_MIME_TYPE)
+    record_stored_bytes(source.user_id, playback_path.stat().st_size)
     transcript = Transcript(
         user_id=source.user_id,
         id=source.id,

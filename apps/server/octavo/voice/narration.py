@@ -58,7 +58,7 @@ def create_speech_segment(user: User, message_id: UUID, segment_index: int) -> S
     voice_id = get_character(user, conversation.character_id).voice_id
     attempted_on = _record_attempt_unless_charged(user, answer.id)
     prefix = _build_prefix(user.id, answer.id)
-    url = get_speech_url(settings, prefix, segments[segment_index], voice_id)
+    url = get_speech_url(settings, prefix, segments[segment_index], voice_id, user.id)
     if attempted_on:
         _charge_once(user, answer.id, attempted_on)
     return SpeechSegment(url=url, segment_count=len(segments))

@@ -69,7 +69,7 @@ def create_speech_segment(id: UUID, body: CreateSpeechSegmentRequest) -> SpeechS
 
 @blueprint.post("/dictations")
 @blueprint.auth_required(auth)
-@accept_upload(max_mb=MAX_DICTATION_MB)
+@accept_upload(max_mb=MAX_DICTATION_MB, is_stored=False)
 @blueprint.input(CreateDictationRequest, location="files", arg_name="body")
 @blueprint.output(DictationSchema)
 def create_dictation(body: CreateDictationRequest) -> DictationSchema:

@@ -14,7 +14,7 @@ from octavo.providers.errors import ProviderError
 from octavo.providers.moderation import moderate_text
 from octavo.services import get_services, get_settings
 from octavo.storage import build_row_prefix
-from octavo.uploads import reserve_storage
+from octavo.storage_usage import reserve_storage
 
 
 class GenerationHandler(JobHandler):

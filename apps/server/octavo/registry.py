@@ -29,6 +29,7 @@ TASK_MODULES = [
     "octavo.chat.tasks",
     "octavo.jobs.tasks",
     "octavo.media.tasks",
+    "octavo.media.generation.renders",
     "octavo.voice.tasks",
 ]
 
@@ -48,6 +49,7 @@ PERIODIC_TASKS = {
 
 # Tasks that always run on the slow queue. A job selects its queue when it is enqueued.
 SLOW_TASKS = [
+    "octavo.media.generation.renders.release_render",
     "octavo.privacy.tasks.sweep_orphaned_files",
     "octavo.sync.tasks.prune_tombstones",
 ]

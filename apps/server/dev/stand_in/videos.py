@@ -91,6 +91,7 @@ async def download_video(request: web.Request) -> web.Response:
 @routes.delete("/v1/videos/{render_id}")
 async def delete_video(request: web.Request) -> web.Response:
     _get_render(request)
+    await apply_faults(request, custom_modes=("refusal",), is_delayed=False)
     render_id = request.match_info["render_id"]
     del _renders[render_id]
     return web.json_response({"id": render_id, "deleted": True})

@@ -70,6 +70,10 @@ class JobHandler(ABC):
         """Write related rows in the transaction that fails or cancels `job`."""
         return
 
+    def release_provider_job(self, provider_job_id: str) -> None:
+        """Stop and delete the provider's work for a job that has ended. May run repeatedly."""
+        return
+
     def release_intermediates(self, job: Job) -> None:
         """Delete intermediate data of a finished job that no retry needs. May run repeatedly."""
         return

@@ -11,6 +11,7 @@ from octavo.accounts.models import User
 from octavo.database import db, get_utc_now
 from octavo.errors import ErrorCode
 from octavo.jobs.dispatch import enqueue_release, enqueue_run
+from octavo.jobs.handlers import get_job_handler
 from octavo.jobs.lease import release_lease
 from octavo.jobs.models import JOB_TIMEOUT, Job
 from octavo.jobs.transitions import abort_job, lock_job
@@ -60,6 +61,17 @@ def enqueue_missed_releases() -> None:
     )
     for job in db.session.scalars(query).all():
         enqueue_release(job)
+
+
+def release_provider_jobs(user_id: UUID) -> None:
+    """Release the provider's work for the jobs of a user whose rows are about to be deleted."""
+    query = select(Job).where(Job.user_id == user_id, Job.finished_at.is_(None) | Job.needs_release)
+    jobs = db.session.scalars(query).all()
+    # Release the connection during the provider requests.
+    db.session.commit()
+    for job in jobs:
+        if job.provider_job_id:
+            get_job_handler(job.type).release_provider_job(job.provider_job_id)
 
 
 def delete_expired_jobs() -> None:

@@ -6,6 +6,8 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 from uuid import UUID
 
+from sqlalchemy.exc import SQLAlchemyError
+
 from octavo.database import db
 from octavo.errors import ApiError, ErrorCode
 from octavo.jobs.dispatch import enqueue_release, enqueue_run
@@ -13,6 +15,7 @@ from octavo.jobs.handlers import JobContext, JobResult, PendingResult, get_job_h
 from octavo.jobs.lease import Lease, LeaseLostError, claim_job, release_lease, update_progress
 from octavo.jobs.models import Job, JobStatus
 from octavo.jobs.transitions import abort_job, finish_job, lock_job
+from octavo.revisions import AccountDeletedError
 from octavo.storage import ObjectNotFoundError, StorageError
 
 logger = logging.getLogger(__name__)
@@ -73,9 +76,15 @@ def _save_result(lease: Lease, result: JobResult) -> None:
 
 def _record_provider_job(job: Job, provider_job_id: str) -> None:
     """Needs no lease: the release of a job that was canceled meanwhile must stop this work."""
-    with lock_job(job.user_id, job.id) as (locked_job, _revision):
-        locked_job.provider_job_id = provider_job_id
-        locked_job.needs_release = not locked_job.is_active
+    handler = get_job_handler(job.type)
+    try:
+        with lock_job(job.user_id, job.id) as (locked_job, _revision):
+            locked_job.provider_job_id = provider_job_id
+            locked_job.needs_release = not locked_job.is_active
+    except (AccountDeletedError, SQLAlchemyError):
+        # No row holds provider_job_id, so no later release can stop this work.
+        handler.release_provider_job(provider_job_id)
+        raise
 
 
 def _schedule_next_run(lease: Lease, pending: PendingResult) -> None:

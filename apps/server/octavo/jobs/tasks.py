@@ -23,6 +23,8 @@ def release_job_resources(user_id: str, job_id: str) -> None:
     if job is None or job.is_active:
         return
     handler = get_job_handler(job.type)
+    if job.provider_job_id:
+        handler.release_provider_job(job.provider_job_id)
     if not job.is_succeeded:
         handler.release_resources(job)
     if not job.has_transient_error:

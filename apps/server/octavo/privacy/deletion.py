@@ -11,6 +11,7 @@ from octavo.accounts.models import AppleRefreshToken, Identity, User
 from octavo.accounts.sessions import revoke_all_sessions
 from octavo.accounts.tasks import revoke_apple_token
 from octavo.database import db, get_utc_now
+from octavo.jobs.maintenance import release_provider_jobs
 from octavo.privacy.models import PendingPurge
 from octavo.revisions import increment_revision
 from octavo.services import build_user_redis_key, get_redis, get_services
@@ -43,6 +44,7 @@ def purge_user(user_id: uuid.UUID) -> None:
     user = db.session.get(User, user_id)
     if user is None or user.deletion_requested_at is None:
         return
+    release_provider_jobs(user_id)
     apple_tokens = select(AppleRefreshToken).where(AppleRefreshToken.user_id == user_id)
     for token in db.session.scalars(apple_tokens):
         revoke_apple_token.delay(token.client_id, token.encrypted_token)

@@ -56,8 +56,7 @@ def poll_render(settings: VideoSettings, render_id: str) -> VideoRender:
     except ProviderError as error:
         # Some services report a failed render with an HTTP error status.
         _raise_if_failed(error.payload)
-        status_code = error.status_code
-        if status_code and status_code < 500 and status_code not in RETRYABLE_STATUS_CODES:
+        if not is_outage(error):
             raise
         return VideoRender(id=render_id)
     _raise_if_failed(payload)
@@ -72,6 +71,12 @@ def download_render(settings: VideoSettings, render: VideoRender, output_path: P
 
 def delete_render(settings: VideoSettings, render_id: str) -> None:
     send_request(settings, "DELETE", f"/{_get_render_path(render_id)}").close()
+
+
+def is_outage(error: ProviderError) -> bool:
+    """Return whether the same request can succeed later."""
+    status_code = error.status_code
+    return status_code is None or status_code >= 500 or status_code in RETRYABLE_STATUS_CODES
 
 
 def _get_render_path(render_id: str) -> str:

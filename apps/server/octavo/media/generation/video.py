@@ -1,4 +1,3 @@
-import logging
 from io import BytesIO
 from typing import Any
 
@@ -9,23 +8,21 @@ from octavo.capabilities import require_capability
 from octavo.database import get_utc_now
 from octavo.jobs.handlers import JobContext, JobResult, PendingResult
 from octavo.jobs.inputs import VideoInput
-from octavo.jobs.models import Job, JobType
+from octavo.jobs.models import JobType
 from octavo.media.builders import build_video_item
 from octavo.media.generation.base import (
     GenerationHandler,
     convert_decoding_errors,
     create_media_result,
 )
+from octavo.media.generation.renders import release_render
 from octavo.media.generation.sources import get_source_key, read_source_jpeg
 from octavo.media.images import encode_jpeg
-from octavo.providers.errors import ProviderError
 from octavo.providers.media_settings import VideoSettings
-from octavo.providers.video import delete_render, download_render, poll_render, start_render
+from octavo.providers.video import download_render, poll_render, start_render
 from octavo.quota.models import QuotaType
 from octavo.services import get_settings
 from octavo.task_queue import SLOW_QUEUE
-
-logger = logging.getLogger(__name__)
 
 POLL_DELAY_FRACTION = 0.2
 
@@ -60,24 +57,8 @@ class VideoHandler(GenerationHandler):
             item = build_video_item(context.user_id, context.job_id, video_input, path)
         return create_media_result(context, item)
 
-    def release_intermediates(self, job: Job) -> None:
-        if job.is_succeeded:
-            _delete_render(job)
-
-    def release_resources(self, job: Job) -> None:
-        _delete_render(job)
-        super().release_resources(job)
-
-
-def _delete_render(job: Job) -> None:
-    """Stop a render that is in progress, and remove the provider's copy of a completed one."""
-    settings = get_settings().video
-    if settings and job.provider_job_id:
-        try:
-            delete_render(settings, job.provider_job_id)
-        except ProviderError as error:
-            # Not every service has this route.
-            logger.info("The render of job_id=%s was not deleted: %s", job.id, error)
+    def release_provider_job(self, provider_job_id: str) -> None:
+        release_render(provider_job_id)
 
 
 def _get_poll_delay(context: JobContext, settings: VideoSettings) -> float:

@@ -6,7 +6,8 @@ import { i18n } from '../../src/i18n';
 import type { Services } from '../../src/native';
 import { createBrowserServices } from '../browser';
 import { MailBanner } from './MailBanner';
-import { apiUrl, applyLaunchParameters } from './parameters';
+import { apiUrl, applyLaunchParameters, textScale } from './parameters';
+import { applyTextScale } from './textScale';
 import { Workbench } from './Workbench';
 
 const WORKBENCH_MIN_WIDTH = 800;
@@ -14,6 +15,7 @@ const WORKBENCH_MIN_WIDTH = 800;
 const isFramed = window.parent !== window;
 const hasWorkbench = !isFramed && window.innerWidth >= WORKBENCH_MIN_WIDTH;
 
+if (textScale !== 1) applyTextScale(textScale);
 document.body.classList.toggle('framed', isFramed);
 // The browser picks fonts for Han characters by the document's language.
 i18n.on('languageChanged', tag => (document.documentElement.lang = tag));

@@ -3,8 +3,11 @@ import { useEffect, useState } from 'react';
 import { fetchTestToken, type TestAccount } from '../testLogins';
 import { DeviceSection } from './DeviceSection';
 import { InboxSection } from './InboxSection';
-import { apiUrl, buildPreviewUrl } from './parameters';
+import { PanelSelect } from './PanelSelect';
+import { apiUrl, buildPreviewUrl, textScale } from './parameters';
 import { ProviderSection } from './ProviderSection';
+
+const TEXT_SCALES = ['1', '1.3', '1.5', '2', '3'];
 
 /** The phone frame and the dev panel. The iframe keeps sheets and dialogs inside the frame. */
 export function Workbench() {
@@ -45,6 +48,12 @@ export function Workbench() {
           </div>
           {hasLoginFailed && <p role="alert">The API at {apiUrl} did not sign in.</p>}
           <button onClick={() => launchApp()}>Restart the app</button>
+          <PanelSelect
+            label="Text scale"
+            value={String(textScale)}
+            options={TEXT_SCALES}
+            onChange={value => location.assign(buildPreviewUrl({ textScale: value }))}
+          />
         </section>
         <InboxSection />
         <DeviceSection />

@@ -6,10 +6,13 @@ const parameters = new URLSearchParams(location.search);
 
 export const apiUrl = parameters.get('apiUrl') ?? `http://${location.hostname}:8000`;
 export const standInUrl = parameters.get('standInUrl') ?? `http://${location.hostname}:8001`;
+/** The system's text size: 2 is 200%. */
+export const textScale = Number(parameters.get('textScale')) || 1;
 
-/** Returns the URL of the preview with only the server addresses and `launchParameters`. */
+/** Returns the preview's URL with only the server addresses, `textScale` and `launchParameters`. */
 export function buildPreviewUrl(launchParameters: Record<string, string> = {}): string {
-  return `${location.pathname}?${new URLSearchParams({ apiUrl, standInUrl, ...launchParameters })}`;
+  const query = { apiUrl, standInUrl, textScale: String(textScale), ...launchParameters };
+  return `${location.pathname}?${new URLSearchParams(query)}`;
 }
 
 /** Stores `token`, `language` and `theme` from the URL, as if an earlier launch had saved them. */

@@ -4,15 +4,12 @@ import { test as base, expect } from '@playwright/test';
 
 import { Backend } from './backend';
 import { isUnexpectedProblem } from './consoleMessages';
-import { Preview } from './preview';
+import { expectIntactLayout } from './layout';
+import { Preview, type PreviewOptions } from './preview';
 
 const SCREENSHOT_DIRECTORY =
   process.env.SCREENSHOT_DIRECTORY ?? path.resolve(__dirname, '../../../../screenshots');
 const LONGEST_TRANSITION_MS = 450;
-
-export interface PreviewOptions {
-  language: string | undefined;
-}
 
 interface Fixtures {
   backend: Backend;
@@ -22,6 +19,7 @@ interface Fixtures {
 
 export const test = base.extend<PreviewOptions & Fixtures>({
   language: [undefined, { option: true }],
+  textScale: [1, { option: true }],
 
   backend: async ({ request }, use) => {
     const backend = new Backend(request);
@@ -29,14 +27,14 @@ export const test = base.extend<PreviewOptions & Fixtures>({
     await backend.setFaults({});
   },
 
-  app: async ({ page, backend, language }, use) => {
+  app: async ({ page, backend, language, textScale }, use) => {
     const uncaughtErrors: string[] = [];
     page.on('pageerror', error => uncaughtErrors.push(error.stack ?? error.message));
     const consoleProblems: string[] = [];
     page.on('console', message => {
       if (isUnexpectedProblem(message)) consoleProblems.push(message.text());
     });
-    await use(new Preview(page, backend, language));
+    await use(new Preview(page, backend, { language, textScale }));
     expect({ uncaughtErrors, consoleProblems }).toEqual({
       uncaughtErrors: [],
       consoleProblems: [],
@@ -49,6 +47,7 @@ export const test = base.extend<PreviewOptions & Fixtures>({
     await use(async name => {
       await page.waitForTimeout(LONGEST_TRANSITION_MS);
       await page.screenshot({ path: path.join(directory, `${feature}-${name}.png`) });
+      await expectIntactLayout(page, `${feature}-${name}`);
     });
   },
 });

@@ -1,5 +1,5 @@
 export { expect } from '@playwright/test';
 
 export type { Account, Backend } from './backend';
-export { test, type PreviewOptions } from './fixtures';
-export { Preview } from './preview';
+export { test } from './fixtures';
+export { Preview, type PreviewOptions } from './preview';

@@ -2,8 +2,8 @@
 export type Catalog = Map<string, string>;
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
-// i18next interpolations, the server's `{name}` fields and the tags of `<Trans>`.
-const PLACEHOLDER = /\{\{.*?\}\}|\{\w+\}|<\/?\w+>/g;
+// i18next interpolations and the server's `{name}` fields.
+const PLACEHOLDER = /\{\{.*?\}\}|\{\w+\}/g;
 /** Shorter texts, such as "Video" or "Octavo Pro", are often the same in another language. */
 const MIN_COPIED_WORD_COUNT = 3;
 const MAX_IDENTICAL_FRACTION = 0.25;

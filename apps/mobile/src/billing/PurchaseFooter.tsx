@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Button, Notice, spacing, Text, useHasLargeText } from '../design';
-import { LegalLink } from '../device/LegalLink';
+import { Button, Notice, spacing, Text } from '../design';
+import { LegalLinks } from '../device/LegalLinks';
 import type { Plan } from '../native';
 import { selectIsOffline, useAppSelector } from '../state';
 import type { Purchase, PurchaseStatus } from './usePurchase';
@@ -24,7 +24,6 @@ function hasNotice(status: PurchaseStatus): status is keyof typeof NOTICE_TONES 
 export function PurchaseFooter({ plan, purchase }: { plan: Plan | undefined; purchase: Purchase }) {
   const { t } = useTranslation();
   const isOffline = useAppSelector(selectIsOffline);
-  const hasLargeText = useHasLargeText();
   const { status } = purchase;
   // Buying again while the store holds a payment could charge twice.
   const hasOpenPayment = status === 'pending' || status === 'unconfirmed';
@@ -50,27 +49,11 @@ export function PurchaseFooter({ plan, purchase }: { plan: Plan | undefined; pur
           {t(`billing.renewal.${plan.period}`, { price: plan.displayPrice })}
         </Text>
       )}
-      <View style={[styles.links, hasLargeText && styles.wrappable]}>
-        <LegalLink page="terms" style={styles.link}>
-          {t('privacy.terms')}
-        </LegalLink>
-        <LegalLink page="privacy" style={styles.link}>
-          {t('privacy.policy')}
-        </LegalLink>
-      </View>
+      <LegalLinks style={styles.links} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  links: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    columnGap: spacing.lg,
-    marginTop: -18,
-    marginBottom: -spacing.md,
-  },
-  wrappable: { flexWrap: 'wrap' },
-  link: { flexShrink: 1, paddingVertical: 14, textAlign: 'center' },
+  links: { marginTop: -18, marginBottom: -spacing.md },
 });

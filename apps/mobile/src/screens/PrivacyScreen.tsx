@@ -3,7 +3,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import { useTranslation } from 'react-i18next';
 
 import { Card, FormScrollView, Header, ListRow, Screen } from '../design';
-import { useOpenLegalPage } from '../device/LegalLink';
+import { useOpenLegalPage } from '../device/LegalLinks';
 import type { RootScreenProps } from '../navigation/types';
 import { ConsentSwitch, PrivacyFacts } from '../settings';
 

@@ -1,11 +1,11 @@
 import Globe from 'lucide-react-native/icons/globe';
-import { Trans, useTranslation } from 'react-i18next';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { EmailForm, ProviderButtons } from '../auth';
 import { Button, Glow, Logo, Screen, spacing, Text } from '../design';
-import { LegalLink } from '../device/LegalLink';
+import { LegalLinks } from '../device/LegalLinks';
 import { APP_NAME, getActiveLanguage } from '../i18n';
 import type { RootScreenProps } from '../navigation/types';
 
@@ -43,15 +43,12 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
         </View>
         <EmailForm onCodeSent={email => navigation.navigate('Code', { email })} />
         <ProviderButtons />
-        <Text variant="caption" color="textMuted" isCentered style={styles.terms}>
-          <Trans
-            i18nKey="auth.acceptance"
-            components={{
-              terms: <LegalLink page="terms" />,
-              privacy: <LegalLink page="privacy" />,
-            }}
-          />
-        </Text>
+        <View style={styles.terms}>
+          <Text variant="caption" color="textMuted" isCentered>
+            {t('auth.acceptance')}
+          </Text>
+          <LegalLinks style={styles.links} />
+        </View>
       </KeyboardAwareScrollView>
     </Screen>
   );
@@ -73,5 +70,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xl,
   },
   name: { marginTop: spacing.md, fontSize: 36, lineHeight: 44 },
-  terms: { paddingVertical: spacing.xs },
+  terms: { paddingTop: spacing.xs },
+  links: { marginTop: -spacing.sm, marginBottom: -spacing.sm },
 });

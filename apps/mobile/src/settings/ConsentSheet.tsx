@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Notice, Sheet, spacing } from '../design';
-import { useOpenLegalPage } from '../device/LegalLink';
+import { useOpenLegalPage } from '../device/LegalLinks';
 import { useErrorMessage } from '../i18n';
 import {
   consentAnswered,

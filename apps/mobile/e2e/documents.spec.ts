@@ -1,4 +1,5 @@
 import { expect, test } from './support';
+import { openConversation } from './support/chat';
 import { addPdf, buildPdf, occupyWorkers, SURVEY_PDF } from './support/documents';
 
 test('acceptance check 5: a 12-page PDF becomes ready and its summary cites a page', async ({
@@ -18,6 +19,18 @@ test('acceptance check 5: a 12-page PDF becomes ready and its summary cites a pa
   await expect(page.getByTestId('answer').getByTestId('citation-chip').last()).toHaveText(/12/);
   await page.getByTestId('header-back').last().click();
   await expect(page.getByTestId('document-ready')).toContainText('12 pages');
+});
+
+test("an answer's menu opens a cited page", async ({ app, page }) => {
+  await app.signIn({ isPro: true, isSeeded: true });
+  await openConversation(page, 'Urban Trees');
+  await page.getByTestId('answer-more').click();
+  const citationRow = page.getByTestId('action-open-citation').first();
+  const pageLabel = await citationRow.innerText();
+
+  await citationRow.click();
+
+  await expect(page.getByTestId('document-page-screen')).toContainText(`${pageLabel} of`);
 });
 
 test('acceptance check 6: a 25 MB PDF is refused before any upload', async ({ app, page }) => {

@@ -97,6 +97,8 @@ export function ChatView({ params, onReport }: ChatViewProps) {
       )}
       <MessageMenu
         menu={menu}
+        documentId={subject.document?.id}
+        transcriptId={subject.transcript?.id}
         editableId={controls.canSend && isAtNewest ? lastQuestion?.id : undefined}
         getAnswerActions={getAnswerActions}
         onEdit={setEditedMessage}

@@ -8,7 +8,7 @@ import { SwitchTrack } from './Switch';
 
 export interface SheetAction extends Pick<
   ListRowProps,
-  'icon' | 'subtitle' | 'isDestructive' | 'isDisabled' | 'testID'
+  'icon' | 'subtitle' | 'numberOfLines' | 'isDestructive' | 'isDisabled' | 'testID'
 > {
   label: string;
   /** Makes the action one option of a single choice. */
@@ -41,9 +41,9 @@ export function ActionSheet({ actions, title, testID, ...visibility }: ActionShe
   const { modalProps, closeAndRun } = useDeferredAction(visibility);
   return (
     <Sheet title={title} testID={testID} {...modalProps}>
-      {actions.map(({ label, isSelected, isOn, onPress, ...row }) => (
+      {actions.map(({ label, isSelected, isOn, onPress, ...row }, index) => (
         <ListRow
-          key={label}
+          key={index}
           title={label}
           {...getStateProps({ isSelected, isOn })}
           onPress={() => closeAndRun(onPress)}

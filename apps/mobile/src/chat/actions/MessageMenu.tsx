@@ -9,12 +9,14 @@ import { ActionSheet, ConfirmDialog, type SheetAction } from '../../design';
 import { useErrorToast } from '../../device';
 import { convertToPlainText, useCopyText } from '../../markdown';
 import { deleteMessage, messageDiscarded, useAppDispatch } from '../../state';
+import type { CitationSource } from '../citations/useCitationRenderer';
 import { isUnsent, type ThreadMessage } from '../thread/buildTurns';
 import { useSelection, type Selection } from '../useSelection';
 import { SelectTextSheet } from './SelectTextSheet';
 import type { AnswerActions } from './useAnswerActions';
+import { useReferenceActions } from './useReferenceActions';
 
-interface MessageMenuProps {
+interface MessageMenuProps extends CitationSource {
   menu: Selection<ThreadMessage>;
   /** The question that can be edited now, if any. */
   editableId: string | undefined;
@@ -22,16 +24,27 @@ interface MessageMenuProps {
   onEdit: (question: Message) => void;
 }
 
-export function MessageMenu({ menu, editableId, getAnswerActions, onEdit }: MessageMenuProps) {
+export function MessageMenu({
+  menu,
+  editableId,
+  getAnswerActions,
+  onEdit,
+  ...source
+}: MessageMenuProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const copyText = useCopyText();
   const showError = useErrorToast();
+  const answer =
+    menu.item && !isUnsent(menu.item) && menu.item.role === 'assistant' ? menu.item : {};
+  const referenceActions = useReferenceActions(answer, source);
   const textSheet = useSelection<string>();
   const deletionDialog = useSelection<ThreadMessage>();
 
   function listRoleActions(message: Message): SheetAction[] {
-    if (message.role === 'assistant') return Object.values(getAnswerActions(message));
+    if (message.role === 'assistant') {
+      return [...Object.values(getAnswerActions(message)), ...referenceActions];
+    }
     if (message.id !== editableId) return [];
     return [
       {

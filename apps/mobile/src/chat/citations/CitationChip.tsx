@@ -12,7 +12,10 @@ interface CitationChipProps {
   onPress: () => void;
 }
 
-/** Sits inside a line of text, so `hitSlop` supplies the rest of its touch target. */
+/**
+ * Sits inside a line of text. `hitSlop` extends it to 44 points, but not beyond the paragraph or
+ * under another chip, so the answer's menu lists each citation too.
+ */
 export function CitationChip({ citation, isExpanded, ...props }: CitationChipProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();

@@ -6,10 +6,14 @@ from contextlib import closing, contextmanager
 from datetime import timedelta
 from pathlib import Path
 from typing import IO, Any
+from urllib.parse import quote
 
 import boto3
 from boto3.exceptions import Boto3Error
+from botocore.auth import S3SigV4QueryAuth
+from botocore.awsrequest import AWSRequest
 from botocore.config import Config
+from botocore.credentials import Credentials
 from botocore.exceptions import BotoCoreError, ClientError
 from pydantic import BaseModel, SecretStr
 
@@ -73,9 +77,12 @@ class S3Storage:
     def __init__(self, settings: S3Settings) -> None:
         self._bucket = settings.bucket
         self._client = create_s3_client(settings, settings.endpoint_url)
-        self._signing_client = create_s3_client(
-            settings, settings.public_endpoint_url or settings.endpoint_url
+        self._region = settings.region
+        self._credentials = Credentials(
+            settings.access_key_id, settings.secret_access_key.get_secret_value()
         )
+        public_endpoint_url = settings.public_endpoint_url or settings.endpoint_url
+        self._public_bucket_url = f"{public_endpoint_url.rstrip('/')}/{settings.bucket}"
 
     def upload_stream(self, key: str, stream: IO[bytes], content_type: str) -> None:
         with _translate_errors():
@@ -108,8 +115,11 @@ class S3Storage:
                     yield StoredObject(item["Key"], item["Size"], item["LastModified"])
 
     def create_signed_url(self, key: str, lifetime: timedelta = SIGNED_URL_LIFETIME) -> str:
-        return self._signing_client.generate_presigned_url(
-            "get_object",
-            Params={"Bucket": self._bucket, "Key": key},
-            ExpiresIn=int(lifetime.total_seconds()),
+        # The client's `generate_presigned_url` calls this signer too, but takes over twice as long
+        # to return the same URL. A sync page of images signs 1,000 of them.
+        request = AWSRequest("GET", f"{self._public_bucket_url}/{quote(key)}")
+        expires_in_seconds = int(lifetime.total_seconds())
+        S3SigV4QueryAuth(self._credentials, "s3", self._region, expires_in_seconds).add_auth(
+            request
         )
+        return request.url

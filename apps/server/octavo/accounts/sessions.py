@@ -3,7 +3,8 @@
 import uuid
 from typing import Any
 
-from sqlalchemy import delete
+from flask import g
+from sqlalchemy import bindparam, delete, select
 
 from octavo.accounts.models import AuthSession, User
 from octavo.database import db
@@ -11,6 +12,8 @@ from octavo.errors import ApiError, ErrorCode
 from octavo.signing import read_token, sign_token
 
 _TOKEN_PURPOSE = "session token"
+# Built once: building a statement costs more CPU than running it, and every request runs this one.
+_SELECT_SESSION = select(AuthSession).where(AuthSession.id == bindparam("session_id"))
 
 
 def _require_not_suspended(user: User) -> None:
@@ -35,7 +38,11 @@ def create_session_token(user: User) -> str:
 
 def read_session_claims(token: str) -> dict[str, Any] | None:
     """Verify only the signature, without a query: the session may have been revoked."""
-    return read_token(_TOKEN_PURPOSE, token)
+    # The rate limiter and the authentication of one request share the result.
+    claims_by_token = g.setdefault("session_claims_by_token", {})
+    if token not in claims_by_token:
+        claims_by_token[token] = read_token(_TOKEN_PURPOSE, token)
+    return claims_by_token[token]
 
 
 def find_session(token: str) -> AuthSession | None:
@@ -50,7 +57,7 @@ def find_session(token: str) -> AuthSession | None:
 
 def find_active_session(session_id: uuid.UUID) -> AuthSession | None:
     """Load the session with its user in one query. Raises 403 for a suspended account."""
-    session = db.session.get(AuthSession, session_id)
+    session = db.session.scalar(_SELECT_SESSION, {"session_id": session_id})
     if session is None or session.user.deletion_requested_at is not None:
         return None
     _require_not_suspended(session.user)

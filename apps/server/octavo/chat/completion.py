@@ -25,9 +25,11 @@ from octavo.search_terms import build_search_terms
 
 # Every answer runs these statements. Built once and run without the unit of work, they take a
 # third of the CPU time. The parameters of each execution supply the SET clause.
-_UPDATE_MESSAGE = update(Message).filter_by(user_id=bindparam("owner_id"), id=bindparam("row_id"))
-_UPDATE_STREAMING_MESSAGE = _UPDATE_MESSAGE.filter_by(status=MessageStatus.STREAMING).returning(
-    *(getattr(Message, name) for name in MessageSchema.model_fields)
+_UPDATE_STREAMING_MESSAGE = (
+    update(Message)
+    .filter_by(user_id=bindparam("owner_id"), id=bindparam("row_id"))
+    .filter_by(status=MessageStatus.STREAMING)
+    .returning(*(getattr(Message, name) for name in MessageSchema.model_fields))
 )
 _UPDATE_CONVERSATION = (
     update(Conversation)
@@ -111,13 +113,6 @@ def finish_turn(turn: Turn, outcome: Outcome) -> tuple[ConversationSchema, Messa
     if answer is None:
         return read_result(user_id, turn.answer.id)
 
-    if turn.question:
-        # The question is indexed here, so that tokenizing it never delays the first token.
-        terms = build_search_terms(user_id, turn.question.content)
-        connection.execute(
-            _UPDATE_MESSAGE,
-            {"owner_id": user_id, "row_id": turn.question.id, "search_terms": terms},
-        )
     values: dict[str, Any] = {"revision": revision, "active_answer_id": None}
     is_last = answer.position == turn.conversation.next_position - 1
     if is_last and answer.content and not answer.is_discarded:
@@ -127,4 +122,4 @@ def finish_turn(turn: Turn, outcome: Outcome) -> tuple[ConversationSchema, Messa
     ).one()
     _settle_answer(turn.answer, outcome, revision)
     db.session.commit()
-    return ConversationSchema.model_validate(conversation), MessageSchema.model_validate(answer)
+    return ConversationSchema(**conversation._asdict()), MessageSchema(**answer._asdict())

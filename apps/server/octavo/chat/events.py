@@ -4,6 +4,7 @@ from typing import Literal
 from uuid import UUID
 
 from pydantic import RootModel
+from pydantic_core import to_json
 
 from octavo.chat.completion import Turn
 from octavo.chat.schemas import ConversationSchema, MessageSchema
@@ -48,7 +49,7 @@ class ChatEvent(RootModel[StartEvent | ProgressEvent | DeltaEvent | EndEvent]):
     """The JSON data of one server-sent event. The event's name equals `type`."""
 
 
-def _encode_event(event: StartEvent | ProgressEvent | DeltaEvent | EndEvent) -> bytes:
+def _encode_event(event: StartEvent | ProgressEvent | EndEvent) -> bytes:
     return f"event: {event.type}\ndata: {event.model_dump_json()}\n\n".encode()
 
 
@@ -72,7 +73,8 @@ def encode_progress(completed_count: int, total_count: int) -> bytes:
 
 
 def encode_delta(text: str) -> bytes:
-    return _encode_event(DeltaEvent(type="delta", text=text))
+    """Encode a `DeltaEvent` without building the model, because every batch of tokens has one."""
+    return b'event: delta\ndata: {"type":"delta","text":%b}\n\n' % to_json(text)
 
 
 def encode_end(conversation: ConversationSchema, answer: MessageSchema) -> bytes:

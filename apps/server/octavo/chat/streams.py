@@ -63,8 +63,14 @@ class AnswerStreams:
         # Errors are raised here, before the headers. Once started, the generator releases its slot
         # however the response ends.
         next(body)
-        # The header turns off response buffering in nginx.
-        return Response(body, mimetype="text/event-stream", headers={"X-Accel-Buffering": "no"})
+        return Response(
+            body,
+            mimetype="text/event-stream",
+            # Turns off response buffering in nginx.
+            headers={"X-Accel-Buffering": "no"},
+            # The events are bytes already, so Werkzeug need not wrap the iterator.
+            direct_passthrough=True,
+        )
 
     def _generate_body(
         self, create_events: Callable[[], Iterator[bytes]], must_complete: bool

@@ -117,6 +117,7 @@ def _build_answer(user: User, conversation: Conversation, position: int, revisio
         status=MessageStatus.STREAMING,
         # With the same columns as the question, both rows are inserted by one statement.
         photo_ids=[],
+        search_terms="",
         charged_on=charge_quota(user, QuotaType.MESSAGE),
         lease_expires_at=get_utc_now() + LEASE_DURATION,
     )
@@ -156,6 +157,7 @@ def begin_question(user: User, request: SendMessageRequest) -> tuple[Turn, Promp
         status=MessageStatus.DONE,
         intent=request.intent,
         photo_ids=request.photo_ids,
+        search_terms=build_search_terms(user.id, request.content),
     )
     prompt = plan_prompt(user, conversation, [*history, question])
     answer = _build_answer(user, conversation, position + 1, revision)

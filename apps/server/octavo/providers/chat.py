@@ -3,9 +3,10 @@
 import base64
 import json
 from collections.abc import Generator, Iterator, Sequence
-from typing import Any, Literal, TypedDict
+from typing import Literal, TypedDict
 
 import requests
+from pydantic_core import from_json
 
 from octavo.providers.errors import ProviderError, ProviderRefusalError, is_refusal
 from octavo.providers.http import READ_SIZE_BYTES, convert_network_errors, send_request
@@ -15,23 +16,34 @@ from octavo.schemas import remove_unstorable_characters
 
 MAX_LINE_BYTES = 1024 * 1024
 MAX_ANSWER_LENGTH = 200_000
-DATA_PREFIX = "data:"
+DATA_PREFIX = b"data:"
 
-# raw_decode takes half the time of json.loads, and runs once per token.
-_decoder = json.JSONDecoder()
+
+class _ImageUrl(TypedDict):
+    url: str
+
+
+class _ImagePart(TypedDict):
+    type: Literal["image_url"]
+    image_url: _ImageUrl
+
+
+class _TextPart(TypedDict):
+    type: Literal["text"]
+    text: str
 
 
 class ChatMessage(TypedDict):
     role: Literal["system", "user", "assistant"]
-    content: str | list[dict[str, Any]]
+    content: str | list[_TextPart | _ImagePart]
 
 
-def create_multimodal_content(text: str, jpeg_images: Sequence[bytes]) -> list[dict[str, Any]]:
+def create_multimodal_content(
+    text: str, jpeg_images: Sequence[bytes]
+) -> list[_TextPart | _ImagePart]:
     urls = [f"data:image/jpeg;base64,{base64.b64encode(image).decode()}" for image in jpeg_images]
-    return [
-        {"type": "text", "text": text},
-        *({"type": "image_url", "image_url": {"url": url}} for url in urls),
-    ]
+    image_parts = [_ImagePart(type="image_url", image_url={"url": url}) for url in urls]
+    return [_TextPart(type="text", text=text), *image_parts]
 
 
 def stream_chat(
@@ -43,7 +55,7 @@ def stream_chat(
 
     Text that precedes a failure is yielded before the ProviderError is raised.
     """
-    body: dict[str, Any] = {"model": settings.model, "messages": messages, "stream": True}
+    body = {"model": settings.model, "messages": messages, "stream": True}
     if settings.send_store_false:
         body["store"] = False
     parser = _StreamParser()
@@ -72,7 +84,7 @@ def complete_chat(
     return "".join(stream_chat(settings, messages, abort_signal))
 
 
-def _read_lines(response: requests.Response) -> Iterator[list[str]]:
+def _read_lines(response: requests.Response) -> Iterator[list[bytes]]:
     """Yield the complete lines of each read. The rest can end inside a UTF-8 sequence."""
     incomplete_line = b""
     with convert_network_errors():
@@ -80,9 +92,8 @@ def _read_lines(response: requests.Response) -> Iterator[list[str]]:
             lines, _, incomplete_line = (incomplete_line + data).rpartition(b"\n")
             if len(incomplete_line) > MAX_LINE_BYTES:
                 raise ProviderError(f"Chat stream line exceeds {MAX_LINE_BYTES} bytes")
-            # Not splitlines(): JSON strings may hold U+2028 unescaped.
-            yield lines.decode(errors="replace").split("\n")
-    yield [incomplete_line.decode(errors="replace")]
+            yield lines.split(b"\n")
+    yield [incomplete_line]
 
 
 class _StreamParser:
@@ -92,7 +103,7 @@ class _StreamParser:
         self.is_done = False
         self.error: ProviderError | None = None
 
-    def parse_lines(self, lines: list[str]) -> str:
+    def parse_lines(self, lines: list[bytes]) -> str:
         """Return the text in `lines` up to the first error, which is stored in `error`."""
         parts: list[str] = []
         try:
@@ -109,11 +120,15 @@ class _StreamParser:
             self.error = ProviderError(f"Chat answer exceeds {MAX_ANSWER_LENGTH} characters")
         return text
 
-    def _parse_event(self, data: str) -> str:
-        if data == "[DONE]":
+    def _parse_event(self, data: bytes) -> str:
+        if data == b"[DONE]":
             self.is_done = True
             return ""
-        event, _ = _decoder.raw_decode(data)
+        try:
+            event = from_json(data)
+        except ValueError:
+            # The standard parser is slower, but accepts a lone surrogate.
+            event = json.loads(data.decode(errors="replace"))
         if event.get("error"):
             error_class = ProviderRefusalError if is_refusal(event) else ProviderError
             raise error_class("Chat stream reported an error")

@@ -6,12 +6,10 @@ the next call would block. A relay that sends tokens in batches needs all of the
 
 import http.client
 import re
+import select
 import socket
 from collections.abc import Callable
 from contextlib import suppress
-from typing import Any
-
-from urllib3.util.wait import wait_for_read
 
 # The terminator of the previous chunk, the hexadecimal size and any extensions (RFC 9112, 7.1).
 CHUNK_HEADER_PATTERN = re.compile(rb"(?:\r\n)?([0-9a-fA-F]{1,16})(?:[; \t][^\r\n]*)?\r\n")
@@ -21,9 +19,16 @@ MAX_FRAMING_BYTES = 16 * 1024
 class CoalescingResponse(http.client.HTTPResponse):
     """Read its body with either `read1` or `read`, never both."""
 
-    def __init__(self, sock: socket.socket, *args: Any, **kwargs: Any) -> None:
-        super().__init__(sock, *args, **kwargs)
-        self._socket = sock
+    def __init__(
+        self,
+        sock: socket.socket,
+        debuglevel: int = 0,
+        method: str | None = None,
+        url: str | None = None,
+    ) -> None:
+        super().__init__(sock, debuglevel, method, url)
+        self._poller = select.poll()
+        self._poller.register(sock, select.POLLIN)
         self._undecoded_data = b""
         self._remaining_chunk_bytes = 0
 
@@ -49,7 +54,7 @@ class CoalescingResponse(http.client.HTTPResponse):
         return data
 
     def _is_readable(self) -> bool:
-        return not self.isclosed() and wait_for_read(self._socket, timeout=0)
+        return not self.isclosed() and bool(self._poller.poll(0))
 
     def _decode_chunks(self, data: bytes) -> bytes:
         parts, index, remaining_bytes = [], 0, self._remaining_chunk_bytes

@@ -1,8 +1,8 @@
 """Signs test identity tokens with a local key, which the production verifier then checks."""
 
 import time
+from collections.abc import Mapping
 from functools import cache
-from typing import Any
 
 import jwt
 from cryptography.hazmat.primitives.asymmetric import rsa
@@ -11,7 +11,6 @@ from jwt.algorithms import RSAAlgorithm
 from octavo.integrations.identity_tokens import (
     APPLE_ISSUER,
     GOOGLE_ISSUERS,
-    Claims,
     IdentityTokenVerifier,
 )
 
@@ -26,22 +25,22 @@ def get_private_key(key_id: str) -> rsa.RSAPrivateKey:
     return rsa.generate_private_key(public_exponent=65537, key_size=2048)
 
 
-def build_key_set(key_id: str) -> dict[str, Any]:
+def build_key_set(key_id: str) -> dict[str, object]:
     key = RSAAlgorithm.to_jwk(get_private_key(key_id).public_key(), as_dict=True)
     return {"keys": [key | {"kid": key_id, "alg": "RS256"}]}
 
 
-def sign_identity_token(claims: Claims, key_id: str = KEY_ID) -> str:
+def sign_identity_token(claims: Mapping[str, object], key_id: str = KEY_ID) -> str:
     defaults = {"aud": CLIENT_ID, "exp": int(time.time()) + TOKEN_LIFETIME_SECONDS}
     key = jwt.Key.load(get_private_key(key_id), "RS256")
-    return jwt.encode(defaults | claims, key, "RS256", headers={"kid": key_id})
+    return jwt.encode({**defaults, **claims}, key, "RS256", headers={"kid": key_id})
 
 
 class LocalKeyClient(jwt.PyJWKClient):
     def __init__(self) -> None:
         super().__init__("http://localhost/unused")
 
-    def fetch_data(self) -> dict[str, Any]:
+    def fetch_data(self) -> dict[str, object]:
         return build_key_set(KEY_ID)
 
 

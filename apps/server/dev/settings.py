@@ -1,7 +1,6 @@
 """Settings with defaults that work on a development machine."""
 
 from pathlib import Path
-from typing import Any
 
 from pydantic import SecretStr, model_validator
 
@@ -33,7 +32,7 @@ class DevSettings(Settings):
 
     @model_validator(mode="before")
     @classmethod
-    def default_providers_to_stand_in(cls, values: dict[str, Any]) -> dict[str, Any]:
+    def default_providers_to_stand_in(cls, values: dict[str, object]) -> dict[str, object]:
         stand_in_url = values.get("stand_in_url", DEFAULT_STAND_IN_URL)
         for capability in CAPABILITIES:
             options = values.get(capability, {})

@@ -1,11 +1,11 @@
 """The supported languages, and the translated text that the server sends."""
 
-import json
-from functools import cache
 from pathlib import Path
-from typing import Annotated, Any
+from typing import Annotated, TypeVar
 
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, BaseModel, Field
+
+ModelT = TypeVar("ModelT", bound=BaseModel)
 
 DEFAULT_LOCALE = "en"
 
@@ -62,13 +62,9 @@ def _validate_locale(locale: str) -> str:
 Locale = Annotated[str, AfterValidator(_validate_locale), Field(examples=[DEFAULT_LOCALE])]
 
 
-@cache
-def load_translations(locales_directory: Path, locale: str) -> dict[str, Any]:
-    """Return the content of `<locale>.json`, or the English file where there is no translation.
-
-    The result is shared between callers and must not be modified.
-    """
+def load_translations(model: type[ModelT], locales_directory: Path, locale: str) -> ModelT:
+    """Return the content of `<locale>.json`, or the English file where there is no translation."""
     path = locales_directory / f"{locale}.json"
     if locale not in LANGUAGE_NAMES or not path.exists():
         path = locales_directory / f"{DEFAULT_LOCALE}.json"
-    return json.loads(path.read_text(encoding="utf-8"))
+    return model.model_validate_json(path.read_bytes())

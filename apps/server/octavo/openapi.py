@@ -11,6 +11,7 @@ from werkzeug.routing import Rule
 
 from octavo.schemas import ErrorResponse
 
+# APIFlask builds the document from untyped nested dictionaries, which this module edits in place.
 JsonObject = dict[str, Any]
 
 _REFERENCE_PREFIX = "#/components/schemas/"

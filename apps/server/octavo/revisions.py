@@ -3,7 +3,7 @@
 import uuid
 from datetime import datetime
 from enum import StrEnum
-from typing import Any, TypeVar
+from typing import TypeVar
 
 from sqlalchemy import BigInteger, ForeignKey, Index, bindparam, event, update
 from sqlalchemy.orm import Mapped, Mapper, mapped_column
@@ -35,7 +35,7 @@ class SyncedRow(OwnedRow):
 
 
 @event.listens_for(SyncedRow, "after_mapper_constructed", propagate=True)
-def _add_revision_index(mapper: Mapper[Any], _model: type[SyncedRow]) -> None:
+def _add_revision_index(mapper: Mapper[SyncedRow], _model: type[SyncedRow]) -> None:
     # An inherited __table_args__ would be lost in every model that declares its own.
     Index(None, mapper.local_table.c.user_id, mapper.local_table.c.revision)
 

@@ -2,7 +2,7 @@
 
 import base64
 import hmac
-from typing import Any
+from typing import NotRequired, TypedDict, cast
 
 import jwt
 from cryptography.fernet import Fernet
@@ -12,21 +12,31 @@ from octavo.services import get_settings
 _ALGORITHM = "HS256"
 
 
+class TokenClaims(TypedDict):
+    # The ID of the session that the token belongs to.
+    jti: str
+    sub: NotRequired[str]
+    exp: NotRequired[int]
+
+
 def derive_key(purpose: str) -> bytes:
     """Return a 32-byte key, so that a value signed for one purpose is invalid for any other."""
     secret_key = get_settings().secret_key.get_secret_value()
     return hmac.digest(secret_key.encode(), purpose.encode(), "sha256")
 
 
-def sign_token(purpose: str, claims: dict[str, Any]) -> str:
-    return jwt.encode(claims, jwt.Key.from_secret(derive_key(purpose), _ALGORITHM), _ALGORITHM)
+def _derive_signing_key(purpose: str) -> jwt.Key:
+    return jwt.Key.from_secret(derive_key(purpose), _ALGORITHM)
 
 
-def read_token(purpose: str, token: str) -> dict[str, Any] | None:
+def sign_token(purpose: str, claims: TokenClaims) -> str:
+    return jwt.encode(dict(claims), _derive_signing_key(purpose), _ALGORITHM)
+
+
+def read_token(purpose: str, token: str) -> TokenClaims | None:
     """Return the claims, or None if the token is malformed, forged or expired."""
-    key = jwt.Key.from_secret(derive_key(purpose), _ALGORITHM)
     try:
-        return jwt.decode(token, key, algorithms=[_ALGORITHM])
+        return cast(TokenClaims, jwt.decode(token, _derive_signing_key(purpose), [_ALGORITHM]))
     except (jwt.InvalidTokenError, UnicodeError):
         return None
 

@@ -2,7 +2,6 @@
 
 import logging
 from datetime import timedelta
-from typing import Any
 
 from celery import Celery, Task
 from flask import Flask, g
@@ -30,7 +29,7 @@ def init_task_queue(app: Flask, settings: Settings) -> None:
                     logger.info("Task %s stopped because its account was deleted", self.name)
                     return None
 
-    beat_schedule: dict[str, dict[str, Any]] = {
+    beat_schedule = {
         # A run that no worker started within one interval is superseded by the next.
         name: {"task": name, "schedule": interval, "options": {"expires": interval.total_seconds()}}
         for name, interval in PERIODIC_TASKS.items()

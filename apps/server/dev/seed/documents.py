@@ -9,7 +9,7 @@ from dev.sample_pdf import typeset_pdf
 from dev.seed.chat import add_conversation
 from dev.sources import add_document
 from dev.stand_in.chat import write_answer
-from dev.stand_in.prompt import ChatPrompt
+from dev.stand_in.prompt import ChatPrompt, PromptMessage
 from octavo.accounts.models import User
 from octavo.characters.service import get_character
 from octavo.chat.models import ConversationKind
@@ -41,7 +41,9 @@ def seed_document(user: User) -> None:
     def answer_question(question: str) -> CitedAnswer:
         intent = INTENTS_BY_QUESTION[question]
         plan = plan_grounding(source, question=question, previous_questions=[], intent=intent)
-        prompt = ChatPrompt([{"role": "user", "content": plan.build_user_content()}])
+        prompt = ChatPrompt(
+            messages=[PromptMessage(role="user", content=plan.build_user_content())]
+        )
         return plan.resolve_citations(write_answer(prompt))
 
     character_id = get_character(user, None).id

@@ -1,5 +1,3 @@
-from typing import Any
-
 from aiohttp import web
 from aiohttp.typedefs import Handler
 
@@ -19,7 +17,7 @@ ROUTE_TABLES = [
 MAX_BODY_BYTES = 64 * 1024 * 1024
 
 
-async def _describe_body(request: web.Request) -> dict[str, Any] | None:
+async def _describe_body(request: web.Request) -> dict[str, object] | None:
     if request.content_type == "application/json":
         return await read_json_body(request)
     form = await request.post()

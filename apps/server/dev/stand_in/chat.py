@@ -2,9 +2,9 @@ import asyncio
 import json
 import re
 from collections.abc import Callable
-from typing import Any
 
 from aiohttp import web
+from pydantic import ValidationError
 
 from dev.stand_in.faults import apply_faults, drop_connection
 from dev.stand_in.general_answers import write_general_answer
@@ -12,7 +12,7 @@ from dev.stand_in.music import write_song_answer
 from dev.stand_in.passage_answers import write_passage_answer
 from dev.stand_in.photo_answers import write_photo_answer
 from dev.stand_in.prompt import ChatPrompt
-from dev.stand_in.protocol import read_json_body, require
+from dev.stand_in.protocol import create_error, read_json_body, require
 from dev.stand_in.state import get_state
 
 # Each writer returns None for a prompt that is not of its kind. The first answer is used.
@@ -31,17 +31,18 @@ def write_answer(prompt: ChatPrompt) -> str:
     return next(filter(None, answers), None) or write_general_answer(prompt.last_text)
 
 
-def _validate_body(body: dict[str, Any]) -> None:
+def _read_prompt(body: dict[str, object]) -> ChatPrompt:
     require(body.get("model"), "model is required")
     require(body.get("stream") is True, "stream must be true")
-    require(isinstance(body.get("messages"), list) and body["messages"], "messages is required")
-    for message in body["messages"]:
-        require(message.get("role") in ("system", "user", "assistant"), "role is invalid")
-        require(message.get("content"), "content must not be empty")
-    require(body["messages"][-1]["role"] == "user", "The last message must have the role user")
+    try:
+        prompt = ChatPrompt.model_validate(body)
+    except ValidationError as error:
+        raise create_error(web.HTTPBadRequest, "invalid_request_error", str(error)) from error
+    require(prompt.messages[-1].role == "user", "The last message must have the role user")
+    return prompt
 
 
-def _encode_event(payload: dict[str, Any]) -> bytes:
+def _encode_event(payload: dict[str, object]) -> bytes:
     return f"data: {json.dumps(payload, ensure_ascii=False)}\n\n".encode()
 
 
@@ -61,10 +62,9 @@ async def _write_token(response: web.StreamResponse, token: str) -> None:
 
 @routes.post("/v1/chat/completions")
 async def create_chat_completion(request: web.Request) -> web.StreamResponse:
-    body = await read_json_body(request)
-    _validate_body(body)
+    prompt = _read_prompt(await read_json_body(request))
     failure_mode = await apply_faults(request, custom_modes=("refusal", "error", "disconnect"))
-    tokens = TOKEN_PATTERN.findall(write_answer(ChatPrompt(body["messages"])))
+    tokens = TOKEN_PATTERN.findall(write_answer(prompt))
     if failure_mode:
         tokens = [] if failure_mode == "refusal" else tokens[: len(tokens) // 3]
     state = get_state(request)

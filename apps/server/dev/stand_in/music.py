@@ -1,6 +1,5 @@
 import asyncio
 from random import Random
-from typing import Any
 
 from aiohttp import web
 
@@ -43,7 +42,7 @@ def write_song_answer(prompt: ChatPrompt) -> str | None:
     return f"{title}\n\n{write_lyrics(prompt.last_text)}" if needs_lyrics else title
 
 
-async def create_song(request: web.Request, body: dict[str, Any]) -> web.Response:
+async def create_song(request: web.Request, body: dict[str, object]) -> web.Response:
     """Answer a `POST /audio/speech` request that names no voice, as music models do."""
     require(body.get("model"), "model is required")
     require(body.get("input"), "input is required")

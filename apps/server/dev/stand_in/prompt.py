@@ -1,6 +1,7 @@
 import zlib
-from dataclasses import dataclass
-from typing import Any
+from typing import Literal
+
+from pydantic import BaseModel, Field
 
 
 def hash_text(text: str) -> int:
@@ -8,31 +9,46 @@ def hash_text(text: str) -> int:
     return zlib.crc32(text.encode())
 
 
-def get_message_text(message: dict[str, Any]) -> str:
-    content = message["content"]
-    if isinstance(content, str):
-        return content
-    return "\n".join(part["text"] for part in content if part["type"] == "text")
+class TextPart(BaseModel):
+    type: Literal["text"]
+    text: str
 
 
-@dataclass(frozen=True)
-class ChatPrompt:
+class ImageUrl(BaseModel):
+    url: str
+
+
+class ImagePart(BaseModel):
+    type: Literal["image_url"]
+    image_url: ImageUrl
+
+
+class PromptMessage(BaseModel):
+    role: Literal["system", "user", "assistant"]
+    content: str | list[TextPart | ImagePart] = Field(min_length=1)
+
+    @property
+    def text(self) -> str:
+        if isinstance(self.content, str):
+            return self.content
+        return "\n".join(part.text for part in self.content if isinstance(part, TextPart))
+
+
+class ChatPrompt(BaseModel):
     """The `messages` of a chat request, as the answer writers read them."""
 
-    messages: list[dict[str, Any]]
+    messages: list[PromptMessage] = Field(min_length=1)
 
     @property
     def instructions(self) -> str:
-        return "\n\n".join(
-            get_message_text(message) for message in self.messages if message["role"] == "system"
-        )
+        return "\n\n".join(message.text for message in self.messages if message.role == "system")
 
     @property
     def last_text(self) -> str:
-        return get_message_text(self.messages[-1])
+        return self.messages[-1].text
 
     @property
     def image_urls(self) -> list[str]:
-        content = self.messages[-1]["content"]
+        content = self.messages[-1].content
         parts = [] if isinstance(content, str) else content
-        return [part["image_url"]["url"] for part in parts if part["type"] == "image_url"]
+        return [part.image_url.url for part in parts if isinstance(part, ImagePart)]

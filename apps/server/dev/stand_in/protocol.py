@@ -1,7 +1,6 @@
 """Request parsing and error responses that all AI protocols share."""
 
 import json
-from typing import Any
 
 from aiohttp import web
 
@@ -22,7 +21,7 @@ def require(condition: object, message: str) -> None:
         raise create_error(web.HTTPBadRequest, "invalid_request_error", message)
 
 
-async def read_json_body(request: web.Request) -> dict[str, Any]:
+async def read_json_body(request: web.Request) -> dict[str, object]:
     try:
         body = await request.json()
     except ValueError:

@@ -41,5 +41,5 @@ async def create_speech(request: web.Request) -> web.Response:
     text = str(body.get("input", "")).strip()
     require(0 < len(text) <= MAX_INPUT_LENGTH, "input is empty or too long")
     await apply_faults(request)
-    audio = await asyncio.to_thread(synthesize_humming, text, body["voice"])
+    audio = await asyncio.to_thread(synthesize_humming, text, str(body["voice"]))
     return web.Response(body=audio, content_type="audio/mpeg")

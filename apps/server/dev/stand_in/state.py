@@ -1,6 +1,6 @@
 from collections import deque
 from dataclasses import dataclass, field
-from typing import Any, Literal
+from typing import Literal
 
 from aiohttp import web
 from pydantic import BaseModel, ConfigDict, Field
@@ -31,8 +31,8 @@ class State:
     fault_config: FaultConfig = field(default_factory=FaultConfig)
     open_request_count: int = 0
     # Both logs are newest first.
-    requests: deque[dict[str, Any]] = field(default_factory=lambda: deque(maxlen=MAX_LOG_LENGTH))
-    mail: deque[dict[str, str]] = field(default_factory=lambda: deque(maxlen=MAX_LOG_LENGTH))
+    requests: deque[dict[str, object]] = field(default_factory=lambda: deque(maxlen=MAX_LOG_LENGTH))
+    mail: deque[dict[str, object]] = field(default_factory=lambda: deque(maxlen=MAX_LOG_LENGTH))
 
 
 STATE_KEY = web.AppKey("state", State)

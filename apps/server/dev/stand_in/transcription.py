@@ -2,7 +2,7 @@ import asyncio
 import zlib
 from pathlib import Path
 from tempfile import NamedTemporaryFile
-from typing import Any
+from typing import TypedDict
 
 import numpy as np
 from aiohttp import web
@@ -23,6 +23,12 @@ _MAX_SEGMENT_SEC = 6
 routes = web.RouteTableDef()
 
 
+class Segment(TypedDict):
+    start: float
+    end: float
+    text: str
+
+
 def _decode_upload(audio: bytes) -> Samples:
     with NamedTemporaryFile(buffering=0) as audio_file:
         audio_file.write(audio)
@@ -30,10 +36,10 @@ def _decode_upload(audio: bytes) -> Samples:
         return np.concatenate(list(blocks))
 
 
-def _find_segments(samples: Samples) -> list[dict[str, Any]]:
+def _find_segments(samples: Samples) -> list[Segment]:
     """Give each audible stretch of `samples` the next sentence of a lecture."""
     first_sentence_index = zlib.crc32(samples.tobytes())
-    segments: list[dict[str, Any]] = []
+    segments: list[Segment] = []
     for window_index in np.flatnonzero(measure_levels(samples, SPEECH_FORMAT) > _MIN_SPEECH_LEVEL):
         time_sec = float(window_index * WINDOW_SEC)
         if (
@@ -42,7 +48,8 @@ def _find_segments(samples: Samples) -> list[dict[str, Any]]:
             or time_sec - segments[-1]["start"] > _MAX_SEGMENT_SEC
         ):
             sentence_index = (first_sentence_index + len(segments)) % len(LECTURE_SENTENCES)
-            segments.append({"start": time_sec, "text": f" {LECTURE_SENTENCES[sentence_index]}"})
+            text = f" {LECTURE_SENTENCES[sentence_index]}"
+            segments.append(Segment(start=time_sec, end=time_sec, text=text))
         segments[-1]["end"] = time_sec + WINDOW_SEC
     return segments
 

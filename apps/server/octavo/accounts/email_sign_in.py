@@ -15,6 +15,7 @@ from octavo.database import db, get_utc_now
 from octavo.errors import ApiError, ErrorCode
 from octavo.localization import load_translations
 from octavo.rate_limits import enforce_rate_limit
+from octavo.schemas import ApiModel
 from octavo.services import get_services, get_settings
 from octavo.signing import derive_key
 
@@ -22,6 +23,15 @@ CODE_DIGIT_COUNT = 6
 CODE_LIFETIME = timedelta(minutes=10)
 MAX_FAILED_ATTEMPT_COUNT = 5
 LOCALES_DIRECTORY = Path(__file__).parent / "locales"
+
+
+class _MailTemplate(ApiModel):
+    subject: str
+    text: str
+
+
+class _Translations(ApiModel):
+    sign_in_mail: _MailTemplate
 
 
 def _hash_values(*values: str) -> str:
@@ -53,8 +63,8 @@ def send_code(email: str, locale: str) -> None:
     )
     db.session.commit()
 
-    template = load_translations(LOCALES_DIRECTORY, locale)["signInMail"]
-    subject, text = (template[part].replace("{{code}}", code) for part in ("subject", "text"))
+    template = load_translations(_Translations, LOCALES_DIRECTORY, locale).sign_in_mail
+    subject, text = (part.replace("{{code}}", code) for part in (template.subject, template.text))
     get_services().mailer.send_mail(email, subject, text)
 
 

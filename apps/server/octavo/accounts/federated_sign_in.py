@@ -30,10 +30,10 @@ def _resolve_user(
     provider: IdentityProvider, claims: Claims, *, is_email_trusted: bool, locale: str
 ) -> User:
     try:
-        email = normalize_email(claims.get("email", ""))
+        email = normalize_email(claims.email)
     except ValueError:
         email = None
-    subjects = {provider: claims["sub"]}
+    subjects = {provider: claims.sub}
     # An untrusted address neither joins its owner's account nor lets its owner into this one.
     if email and is_email_trusted:
         subjects[IdentityProvider.EMAIL] = email
@@ -54,15 +54,14 @@ def _fetch_apple_refresh_token(client_id: str, authorization_code: str | None) -
 
 def authenticate_with_apple(request: AppleSignInRequest) -> User:
     claims = _verify_token(get_services().apple_identity, request.identity_token)
-    if claims.get("nonce") != hashlib.sha256(request.nonce.encode()).hexdigest():
+    if claims.nonce != hashlib.sha256(request.nonce.encode()).hexdigest():
         raise ApiError(ErrorCode.INVALID_IDENTITY_TOKEN, "nonce does not match the token")
-    client_id = claims["aud"]
+    client_id = claims.aud
     refresh_token = _fetch_apple_refresh_token(client_id, request.authorization_code)
     user = _resolve_user(
         IdentityProvider.APPLE,
         claims,
-        # Apple sends a boolean or a string.
-        is_email_trusted=claims.get("email_verified") in (True, "true"),
+        is_email_trusted=claims.email_verified,
         locale=request.locale,
     )
     if refresh_token:
@@ -77,10 +76,10 @@ def authenticate_with_apple(request: AppleSignInRequest) -> User:
 def authenticate_with_google(request: GoogleSignInRequest) -> User:
     claims = _verify_token(get_services().google_identity, request.identity_token)
     # Google is authoritative only for the mailboxes that it hosts: Gmail and Workspace (`hd`).
-    is_hosted = "hd" in claims or claims.get("email", "").lower().endswith("@gmail.com")
+    is_hosted = claims.hd is not None or claims.email.lower().endswith("@gmail.com")
     return _resolve_user(
         IdentityProvider.GOOGLE,
         claims,
-        is_email_trusted=is_hosted and claims.get("email_verified") is True,
+        is_email_trusted=is_hosted and claims.email_verified,
         locale=request.locale,
     )

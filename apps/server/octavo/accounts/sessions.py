@@ -1,7 +1,6 @@
 """Session tokens: signed JWTs that name a row, so that they can be revoked."""
 
 import uuid
-from typing import Any
 
 from flask import g
 from sqlalchemy import bindparam, delete, select
@@ -9,7 +8,7 @@ from sqlalchemy import bindparam, delete, select
 from octavo.accounts.models import AuthSession, User
 from octavo.database import db
 from octavo.errors import ApiError, ErrorCode
-from octavo.signing import read_token, sign_token
+from octavo.signing import TokenClaims, read_token, sign_token
 
 _TOKEN_PURPOSE = "session token"
 # Built once: building a statement costs more CPU than running it, and every request runs this one.
@@ -36,7 +35,7 @@ def create_session_token(user: User) -> str:
     return sign_token(_TOKEN_PURPOSE, {"jti": str(session.id), "sub": str(user.id)})
 
 
-def read_session_claims(token: str) -> dict[str, Any] | None:
+def read_session_claims(token: str) -> TokenClaims | None:
     """Verify only the signature, without a query: the session may have been revoked."""
     # The rate limiter and the authentication of one request share the result.
     claims_by_token = g.setdefault("session_claims_by_token", {})

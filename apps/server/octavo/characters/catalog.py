@@ -9,6 +9,7 @@ from uuid import UUID, uuid5
 
 from octavo.characters.schemas import CharacterSchema
 from octavo.localization import load_translations
+from octavo.schemas import ApiModel
 
 CATALOG_PATH = Path(__file__).parent / "catalog.json"
 LOCALES_DIRECTORY = Path(__file__).parent / "locales"
@@ -17,15 +18,31 @@ ID_NAMESPACE = UUID("7c0b6f0e-5d0a-4a55-9a3e-0c8a70c7a808")
 DEFAULT_CHARACTER_ID = uuid5(ID_NAMESPACE, "assistant")
 
 
+class _CharacterText(ApiModel):
+    description: str
+    greeting: str
+    suggestions: list[str]
+
+
+class CatalogText(ApiModel):
+    characters: dict[str, _CharacterText]
+    voice_preview: str
+
+
+@cache
+def load_catalog_text(locale: str) -> CatalogText:
+    return load_translations(CatalogText, LOCALES_DIRECTORY, locale)
+
+
 @cache
 def _load_catalog(locale: str) -> dict[UUID, CharacterSchema]:
-    translations = load_translations(LOCALES_DIRECTORY, locale)["characters"]
+    translations = load_catalog_text(locale).characters
     characters = {}
     for sort_index, entry in enumerate(json.loads(CATALOG_PATH.read_text(encoding="utf-8"))):
         character_id = uuid5(ID_NAMESPACE, entry["key"])
         characters[character_id] = CharacterSchema(
             **entry,
-            **translations[entry["key"]],
+            **translations[entry["key"]].model_dump(),
             id=character_id,
             revision=0,
             owner_id=None,

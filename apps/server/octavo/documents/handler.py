@@ -2,6 +2,8 @@
 
 from uuid import UUID
 
+from pydantic import BaseModel
+
 from octavo.database import db
 from octavo.documents.files import delete_files, download_pdf
 from octavo.documents.models import Document, DocumentStatus
@@ -20,8 +22,13 @@ from octavo.search_terms import build_search_terms
 _PROGRESS_AFTER_EXTRACTION = 0.6
 
 
+class DocumentInput(BaseModel):
+    document_id: UUID
+    size_bytes: int
+
+
 def _get_document_id(job: Job | JobContext) -> UUID:
-    return UUID(job.input["document_id"])
+    return DocumentInput.model_validate(job.input).document_id
 
 
 class DocumentHandler(JobHandler):
@@ -35,7 +42,7 @@ class DocumentHandler(JobHandler):
                 user_id=job.user_id,
                 id=document_id,
                 file_name=job.title,
-                size_bytes=job.input["size_bytes"],
+                size_bytes=DocumentInput.model_validate(job.input).size_bytes,
                 search_terms=build_search_terms(job.user_id, job.title),
             )
         else:

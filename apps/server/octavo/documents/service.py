@@ -9,6 +9,7 @@ from octavo.accounts.auth import require_ai_consent
 from octavo.accounts.models import User
 from octavo.database import db
 from octavo.documents.files import build_pdf_key, delete_files
+from octavo.documents.handler import DocumentInput
 from octavo.documents.models import Document, DocumentStatus
 from octavo.errors import ApiError, ErrorCode
 from octavo.file_names import get_display_name
@@ -44,9 +45,11 @@ def submit_document(user: User, document_id: UUID, file: FileStorage) -> Job:
     key = build_pdf_key(user.id, document_id)
     get_services().storage.upload_stream(key, file.stream, "application/pdf")
 
-    job_input = {"document_id": str(document_id), "size_bytes": size_bytes}
+    job_input = DocumentInput(document_id=document_id, size_bytes=size_bytes)
     file_name = get_display_name(file) or DEFAULT_FILE_NAME
-    request = JobRequest(document_id, JobType.DOCUMENT, file_name, job_input)
+    request = JobRequest(
+        document_id, JobType.DOCUMENT, file_name, job_input.model_dump(mode="json")
+    )
     try:
         return submit_job(user, request)
     except ApiError:

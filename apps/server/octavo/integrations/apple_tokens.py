@@ -4,11 +4,16 @@ import time
 from dataclasses import dataclass, field
 
 import jwt
+from pydantic import BaseModel
 
-from octavo.integrations.http import call_service
+from octavo.integrations.http import call_service, parse_response
 from octavo.integrations.identity_tokens import APPLE_ISSUER
 
 CLIENT_SECRET_LIFETIME_SECONDS = 300
+
+
+class _TokenResponse(BaseModel):
+    refresh_token: str
 
 
 @dataclass(frozen=True)
@@ -24,7 +29,8 @@ class AppleTokenClient:
             "grant_type": "authorization_code",
             "code": authorization_code,
         }
-        return call_service("POST", f"{self.base_url}/auth/token", form=form)["refresh_token"]
+        body = call_service("POST", f"{self.base_url}/auth/token", form=form)
+        return parse_response(_TokenResponse, body).refresh_token
 
     def revoke_refresh_token(self, client_id: str, refresh_token: str) -> None:
         form = self._build_credentials(client_id) | {

@@ -1,9 +1,9 @@
 """Verifies the OpenID Connect tokens that Apple and Google sign."""
 
 from collections.abc import Sequence
-from typing import Any
 
 import jwt
+from pydantic import BaseModel, ValidationError
 
 from octavo.integrations.errors import IntegrationUnavailableError, VerificationError
 
@@ -14,7 +14,16 @@ GOOGLE_JWKS_URL = "https://www.googleapis.com/oauth2/v3/certs"
 
 CLOCK_SKEW_SECONDS = 30
 
-Claims = dict[str, Any]
+
+class Claims(BaseModel):
+    sub: str
+    aud: str
+    email: str = ""
+    # Apple sends a boolean or a string.
+    email_verified: bool = False
+    nonce: str | None = None
+    # The domain of a Google Workspace account.
+    hd: str | None = None
 
 
 class IdentityTokenVerifier:
@@ -29,7 +38,7 @@ class IdentityTokenVerifier:
 
     def verify_token(self, token: str) -> Claims:
         try:
-            return jwt.decode(
+            payload = jwt.decode(
                 token,
                 self._key_client.get_signing_key_from_jwt(token),
                 algorithms=["RS256"],
@@ -38,7 +47,8 @@ class IdentityTokenVerifier:
                 leeway=CLOCK_SKEW_SECONDS,
                 options={"require": ["iss", "aud", "exp", "sub"]},
             )
+            return Claims.model_validate(payload)
         except jwt.PyJWKClientConnectionError as error:
             raise IntegrationUnavailableError(f"{self._key_client.uri} is unavailable") from error
-        except jwt.PyJWTError as error:
+        except (jwt.PyJWTError, ValidationError) as error:
             raise VerificationError(f"invalid identity token: {type(error).__name__}") from error

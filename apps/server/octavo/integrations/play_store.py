@@ -6,12 +6,12 @@ import logging
 import re
 from dataclasses import dataclass
 from datetime import UTC, datetime
-from typing import Any
 
 from octavo.integrations.errors import VerificationError
 from octavo.integrations.google_credentials import ServiceAccountCredentials
-from octavo.integrations.http import call_service
+from octavo.integrations.http import call_service, parse_response
 from octavo.integrations.identity_tokens import IdentityTokenVerifier
+from octavo.integrations.play_store_schemas import SubscriptionPurchase
 from octavo.integrations.stores import (
     PurchasePendingError,
     PurchaseState,
@@ -35,32 +35,29 @@ _UNIX_EPOCH = datetime.fromtimestamp(0, UTC)
 logger = logging.getLogger(__name__)
 
 
-def _parse_purchase(token: str, purchase: dict[str, Any], fetched_at: datetime) -> PurchaseState:
-    if purchase["subscriptionState"] == "SUBSCRIPTION_STATE_PENDING":
+def _parse_purchase(
+    token: str, purchase: SubscriptionPurchase, fetched_at: datetime
+) -> PurchaseState:
+    if purchase.subscription_state == "SUBSCRIPTION_STATE_PENDING":
         raise PurchasePendingError
-    line_item = max(purchase["lineItems"], key=lambda item: item.get("expiryTime", ""))
-    expiry_time = line_item.get("expiryTime")
-    is_entitled = purchase["subscriptionState"] in _ENTITLED_STATES
-    is_acknowledged = purchase["acknowledgementState"] == "ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED"
-    # A resubscription made in the Play Store app names the account of the expired purchase.
-    identifiers = purchase.get("externalAccountIdentifiers") or purchase.get(
-        "outOfAppPurchaseContext", {}
-    ).get("expiredExternalAccountIdentifiers", {})
+    line_item = max(purchase.line_items, key=lambda item: item.expiry_time or _UNIX_EPOCH)
+    is_entitled = purchase.subscription_state in _ENTITLED_STATES
+    is_acknowledged = purchase.acknowledgement_state == "ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED"
     return PurchaseState(
         purchase_id=token,
-        product_id=line_item["productId"],
-        purchaser_id=parse_purchaser_id(identifiers.get("obfuscatedExternalAccountId")),
+        product_id=line_item.product_id,
+        purchaser_id=parse_purchaser_id(purchase.account_id),
         # Each response describes the current period, so `reported_at` alone orders them.
         period_started_at=_UNIX_EPOCH,
-        expires_at=datetime.fromisoformat(expiry_time) if expiry_time else fetched_at,
+        expires_at=line_item.expiry_time or fetched_at,
         is_revoked=not is_entitled,
         reported_at=fetched_at,
         renewal=RenewalState(
-            will_renew=line_item.get("autoRenewingPlan", {}).get("autoRenewEnabled", False),
+            will_renew=line_item.auto_renewing_plan.auto_renew_enabled,
             grace_expires_at=None,
             reported_at=fetched_at,
         ),
-        replaced_purchase_id=purchase.get("linkedPurchaseToken") if is_entitled else None,
+        replaced_purchase_id=purchase.linked_purchase_token if is_entitled else None,
         needs_acknowledgement=is_entitled and not is_acknowledged,
     )
 
@@ -77,14 +74,14 @@ class PlayStoreClient:
         if not _PURCHASE_TOKEN_PATTERN.fullmatch(receipt):
             raise VerificationError("the receipt is not a Google Play purchase token")
         fetched_at = datetime.now(UTC)
-        purchase = self._call_api("GET", f"subscriptionsv2/tokens/{receipt}")
-        return _parse_purchase(receipt, purchase, fetched_at)
+        body = self._call_api("GET", f"subscriptionsv2/tokens/{receipt}")
+        return _parse_purchase(receipt, parse_response(SubscriptionPurchase, body), fetched_at)
 
     def verify_notification(self, payload: str, bearer_token: str) -> PurchaseState | None:
         """A notification only names a purchase, so its state is always fetched again."""
         claims = self.push_token_verifier.verify_token(bearer_token)
-        is_expected_sender = claims.get("email") == self.push_service_account_email
-        if not is_expected_sender or not claims.get("email_verified"):
+        is_expected_sender = claims.email == self.push_service_account_email
+        if not is_expected_sender or not claims.email_verified:
             raise VerificationError("the push token belongs to another service account")
         try:
             notification = json.loads(base64.b64decode(payload))
@@ -109,6 +106,6 @@ class PlayStoreClient:
             # The receipt and the notification race, and either can acknowledge the purchase first.
             logger.warning("The acknowledgement of a verified purchase was rejected: %s", error)
 
-    def _call_api(self, method: str, path: str) -> dict[str, Any]:
+    def _call_api(self, method: str, path: str) -> bytes:
         url = f"{self.api_url}/applications/{self.package_name}/purchases/{path}"
         return call_service(method, url, access_token=self.credentials.get_access_token())

@@ -5,13 +5,13 @@ from collections.abc import Callable, Iterable
 from dataclasses import dataclass
 from datetime import datetime
 from pathlib import Path
-from typing import Any, ClassVar
+from typing import ClassVar
 from uuid import UUID
 
 from flask import Flask, current_app
 
 from octavo.accounts.models import User
-from octavo.jobs.models import Job, JobType
+from octavo.jobs.models import Job, JobType, StoredInput
 from octavo.providers.transport import AbortSignal
 from octavo.quota.models import QuotaType
 from octavo.task_queue import DEFAULT_QUEUE
@@ -23,7 +23,7 @@ class JobContext:
     job_id: UUID
     title: str
     created_at: datetime
-    input: dict[str, Any]
+    input: StoredInput
     provider_job_id: str | None
     # Deleted when the run ends.
     temporary_directory: Path
@@ -58,7 +58,7 @@ class JobHandler(ABC):
     def run(self, context: JobContext) -> JobResult | PendingResult:
         """Do the work in a worker. An ApiError fails the job with its code."""
 
-    def validate(self, user: User, job_input: dict[str, Any]) -> None:
+    def validate(self, user: User, job_input: StoredInput) -> None:
         """Raise ApiError to refuse a submission or a retry before it is charged."""
         return
 

@@ -1,9 +1,9 @@
 import uuid
 from datetime import date, datetime, timedelta
 from enum import StrEnum
-from typing import Any
 
 from sqlalchemy import Index, text
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from octavo.database import get_utc_now
@@ -12,6 +12,9 @@ from octavo.quota.models import QuotaType
 from octavo.revisions import SyncedRow
 
 JOB_TIMEOUT = timedelta(minutes=10)
+
+# JSON whose shape depends on the job's type. Its handler reads it through a pydantic model.
+StoredInput = dict[str, object]
 
 
 class JobType(StrEnum):
@@ -50,7 +53,7 @@ class Job(SyncedRow):
     type: Mapped[JobType]
     status: Mapped[JobStatus] = mapped_column(default=JobStatus.QUEUED)
     title: Mapped[str]
-    input: Mapped[dict[str, Any]]
+    input: Mapped[StoredInput] = mapped_column(JSONB)
     progress: Mapped[float | None]
     error: Mapped[ErrorCode | None]
     result_id: Mapped[uuid.UUID | None]

@@ -1,5 +1,5 @@
 from datetime import datetime
-from typing import Annotated, Any, Literal
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field, RootModel, model_validator
@@ -14,7 +14,7 @@ from octavo.jobs.inputs import (
     MusicInput,
     VideoInput,
 )
-from octavo.jobs.models import JobStatus, JobType
+from octavo.jobs.models import JobStatus, JobType, StoredInput
 from octavo.schemas import ApiModel
 
 
@@ -33,7 +33,7 @@ class JobInput(ApiModel):
 
     @model_validator(mode="before")
     @classmethod
-    def fill_absent_fields(cls, stored_input: dict[str, Any]) -> dict[str, Any]:
+    def fill_absent_fields(cls, stored_input: StoredInput) -> StoredInput:
         return dict.fromkeys(cls.model_fields) | stored_input
 
 
@@ -77,7 +77,7 @@ class MusicJobRequest(ApiModel):
     input: MusicInput
 
 
-class CreateJobRequest(RootModel[Any]):
+class CreateJobRequest(RootModel[object]):
     root: Annotated[
         ImageJobRequest | ImageEditJobRequest | VideoJobRequest | MusicJobRequest,
         Field(discriminator="type"),

@@ -1,7 +1,6 @@
 """The operations that requests perform on jobs."""
 
 from dataclasses import dataclass
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import select
@@ -13,7 +12,7 @@ from octavo.errors import ApiError, ErrorCode
 from octavo.events import publish_change
 from octavo.jobs.dispatch import enqueue_run
 from octavo.jobs.handlers import get_job_handler
-from octavo.jobs.models import Job, JobType
+from octavo.jobs.models import Job, JobType, StoredInput
 from octavo.jobs.transitions import abort_job, lock_job
 from octavo.quota.service import charge_quota, check_quota
 from octavo.revisions import (
@@ -30,7 +29,7 @@ class JobRequest:
     id: UUID
     type: JobType
     title: str
-    input: dict[str, Any]
+    input: StoredInput
     quota_cost: int = 1
     retried_job_id: UUID | None = None
 

@@ -17,7 +17,7 @@ from octavo.privacy.reports import store_report
 from octavo.privacy.schemas import CreateReportRequest, ExportLink
 from octavo.privacy.tasks import purge_account
 from octavo.rate_limits import enforce_rate_limit
-from octavo.signing import read_token, sign_token
+from octavo.signing import TokenClaims, read_token, sign_token
 
 EXPORT_FILE_NAME = "octavo-export.zip"
 EXPORT_LINK_LIFETIME = timedelta(minutes=5)
@@ -48,7 +48,8 @@ def delete_account() -> str:
 @blueprint.output(ExportLink)
 def create_export_link() -> ExportLink:
     """Create a link to a ZIP of the account's data and files."""
-    claims = {"jti": str(get_current_session().id), "exp": get_utc_now() + EXPORT_LINK_LIFETIME}
+    expires_at = get_utc_now() + EXPORT_LINK_LIFETIME
+    claims = TokenClaims(jti=str(get_current_session().id), exp=int(expires_at.timestamp()))
     token = sign_token(EXPORT_TOKEN_PURPOSE, claims)
     url = url_for(".download_export", token=token, _external=True)
     return ExportLink(url=url, file_name=EXPORT_FILE_NAME)

@@ -2,9 +2,9 @@
 
 import io
 import json
-from collections.abc import Iterator
+from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
-from typing import IO, Any
+from typing import IO, TypedDict, Unpack
 from urllib.parse import urljoin, urlsplit
 
 import requests
@@ -24,6 +24,17 @@ MAX_IDLE_CONNECTION_COUNT = 512
 MAX_REDIRECT_COUNT = 5
 MAX_JSON_BYTES = 64 * 1024 * 1024
 READ_SIZE_BYTES = 64 * 1024
+
+# A field's `(None, value)`, or a file's `(name, content, content_type)`. A retry sends it again.
+FormPart = tuple[None, str] | tuple[str, bytes, str]
+
+
+class RequestOptions(TypedDict, total=False):
+    """The arguments of `requests.Request` that provider clients use."""
+
+    json: object
+    data: Mapping[str, str]
+    files: Mapping[str, FormPart]
 
 
 # The adapter is used without a Session, which would share cookies between users' requests and
@@ -76,21 +87,24 @@ def send_request(
     path: str,
     *,
     abort_signal: AbortSignal | None = None,
-    **options: Any,
+    **options: Unpack[RequestOptions],
 ) -> requests.Response:
-    """Return the unread 2xx response for `path`, after retries, or raise ProviderError.
-
-    `options` are those of `requests.Request`. Pass files as bytes: a retry sends them again.
-    """
+    """Return the unread 2xx response for `path`, after retries, or raise ProviderError."""
     abort_signal = abort_signal or AbortSignal()
     with abort_signal.activate():
         return _send_with_retries(settings, method, settings.base_url + path, abort_signal, options)
 
 
 def request_json(
-    settings: ProviderSettings, method: str, path: str, **options: Any
-) -> dict[str, Any]:
-    body = read_body(send_request(settings, method, path, **options), MAX_JSON_BYTES)
+    settings: ProviderSettings,
+    method: str,
+    path: str,
+    *,
+    abort_signal: AbortSignal | None = None,
+    **options: Unpack[RequestOptions],
+) -> dict[str, object]:
+    response = send_request(settings, method, path, abort_signal=abort_signal, **options)
+    body = read_body(response, MAX_JSON_BYTES)
     try:
         payload = json.loads(body)
     except ValueError:
@@ -130,7 +144,7 @@ def _send_with_retries(
     method: str,
     url: str,
     abort_signal: AbortSignal,
-    options: dict[str, Any],
+    options: RequestOptions,
     is_download: bool = False,
 ) -> requests.Response:
     attempt_index = 0
@@ -159,7 +173,7 @@ def _send_with_retries(
 
 
 def _send_once(
-    settings: ProviderSettings, method: str, url: str, options: dict[str, Any]
+    settings: ProviderSettings, method: str, url: str, options: RequestOptions
 ) -> requests.Response:
     headers = {"Accept-Encoding": "identity"}
     is_provider_origin = urlsplit(url)[:2] == urlsplit(settings.base_url)[:2]

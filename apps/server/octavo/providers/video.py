@@ -6,7 +6,7 @@ from urllib.parse import quote
 from pydantic import BaseModel, Field
 
 from octavo.providers.errors import ProviderError, ProviderRefusalError, is_refusal
-from octavo.providers.http import download_file, request_json, send_request
+from octavo.providers.http import FormPart, download_file, request_json, send_request
 from octavo.providers.media_settings import VideoSettings
 from octavo.providers.payloads import parse_payload
 from octavo.providers.retry import RETRYABLE_STATUS_CODES
@@ -41,7 +41,7 @@ def start_render(
         "size": settings.sizes[aspect_ratio],
     }
     # Parts without a file name make the body multipart even when there is no reference image.
-    parts: dict[str, object] = {name: (None, value) for name, value in fields.items()}
+    parts: dict[str, FormPart] = {name: (None, value) for name, value in fields.items()}
     if reference_jpeg is not None:
         parts["input_reference"] = ("reference.jpg", reference_jpeg, "image/jpeg")
     payload = request_json(settings, "POST", "/videos", files=parts)

@@ -1,5 +1,4 @@
 from concurrent.futures import ThreadPoolExecutor
-from typing import Any
 from uuid import UUID
 
 from pydantic import BaseModel
@@ -8,7 +7,7 @@ from octavo.accounts.models import User
 from octavo.audio.process import join_speech
 from octavo.capabilities import require_capability
 from octavo.jobs.handlers import JobContext, JobHandler, JobResult
-from octavo.jobs.models import Job, JobType
+from octavo.jobs.models import Job, JobType, StoredInput
 from octavo.quota.models import QuotaType
 from octavo.services import get_services, get_settings
 from octavo.storage import build_row_prefix
@@ -34,7 +33,7 @@ class TranscriptionHandler(JobHandler):
     quota_type = QuotaType.TRANSCRIPTION_MINUTE
     queue = SLOW_QUEUE
 
-    def validate(self, user: User, job_input: dict[str, Any]) -> None:
+    def validate(self, user: User, job_input: StoredInput) -> None:
         require_capability(get_settings().transcription)
 
     def run(self, context: JobContext) -> JobResult:
@@ -57,7 +56,8 @@ class TranscriptionHandler(JobHandler):
         return JobResult(context.job_id, add_rows)
 
     def release_intermediates(self, job: Job) -> None:
-        key = build_upload_key(job.user_id, job.input["upload_job_id"])
+        job_input = TranscriptionInput.model_validate(job.input)
+        key = build_upload_key(job.user_id, job_input.upload_job_id)
         get_services().storage.delete_object(key)
 
     def release_resources(self, job: Job) -> None:

@@ -4,10 +4,9 @@ from apiflask import APIBlueprint
 
 from octavo.accounts.auth import auth, get_current_user, require_ai_consent
 from octavo.capabilities import require_capability
-from octavo.characters.catalog import LOCALES_DIRECTORY
+from octavo.characters.catalog import load_catalog_text
 from octavo.database import db
 from octavo.errors import ApiError, ErrorCode
-from octavo.localization import load_translations
 from octavo.rate_limits import enforce_rate_limit
 from octavo.services import get_settings
 from octavo.uploads import accept_upload
@@ -49,7 +48,7 @@ def get_voice_preview(id: str) -> VoicePreview:
     user = get_current_user()
     settings = require_capability(get_settings().speech)
     enforce_rate_limit(SPEECH_RATE_LIMIT, "speech", str(user.id))
-    text = load_translations(LOCALES_DIRECTORY, user.locale)["voicePreview"]
+    text = load_catalog_text(user.locale).voice_preview
     # Release the database connection before the provider call.
     db.session.commit()
     return VoicePreview(url=get_speech_url(settings, f"voices/{user.locale}/", text, VoiceId(id)))

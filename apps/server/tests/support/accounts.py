@@ -27,6 +27,13 @@ def request_sync(client, cursor=None):
     return response.json
 
 
+def get_latest_cursor(client):
+    page = request_sync(client)
+    while page["hasMore"]:
+        page = request_sync(client, page["cursor"])
+    return page["cursor"]
+
+
 def get_used_quota(account, quota_type):
     return request_sync(account.client)["quota"]["usage"][quota_type]["used"]
 

@@ -1,13 +1,14 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from functools import partial
-from typing import Any
+
+from pydantic import BaseModel
 
 from octavo.accounts.models import User
 from octavo.database import db
 from octavo.errors import ApiError
 from octavo.jobs.handlers import JobContext, JobHandler, JobResult
-from octavo.jobs.models import Job
+from octavo.jobs.models import Job, StoredInput
 from octavo.media.builders import add_media_item
 from octavo.media.models import MediaItem
 from octavo.providers.errors import ProviderError
@@ -17,15 +18,21 @@ from octavo.storage import build_row_prefix
 from octavo.storage_usage import reserve_storage
 
 
+class _ModeratedInput(BaseModel):
+    prompt: str
+    lyrics: str | None = None
+
+
 class GenerationHandler(JobHandler):
     """A job whose result is one media item, which has the job's ID."""
 
-    def validate(self, user: User, job_input: dict[str, Any]) -> None:
+    def validate(self, user: User, job_input: StoredInput) -> None:
         # Release the database connection for the calls to storage and the moderation service.
         db.session.commit()
         # The size of the result is unknown, so only an account that is already full is refused.
         reserve_storage(user.id, 0)
-        require_acceptable_text(job_input["prompt"], job_input.get("lyrics"))
+        texts = _ModeratedInput.model_validate(job_input)
+        require_acceptable_text(texts.prompt, texts.lyrics)
 
     def release_resources(self, job: Job) -> None:
         prefix = build_row_prefix(job.user_id, MediaItem.__tablename__, job.id)

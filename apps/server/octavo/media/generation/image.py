@@ -1,10 +1,8 @@
-from typing import Any
-
 from octavo.accounts.models import User
 from octavo.capabilities import require_capability
 from octavo.jobs.handlers import JobContext, JobResult
 from octavo.jobs.inputs import ImageEditInput, ImageInput, ImageStyle
-from octavo.jobs.models import JobType
+from octavo.jobs.models import JobType, StoredInput
 from octavo.media.builders import build_image_item
 from octavo.media.generation.base import (
     GenerationHandler,
@@ -40,7 +38,7 @@ class ImageHandler(GenerationHandler):
     job_type = JobType.IMAGE
     quota_type = QuotaType.IMAGE
 
-    def validate(self, user: User, job_input: dict[str, Any]) -> None:
+    def validate(self, user: User, job_input: StoredInput) -> None:
         require_capability(get_settings().image)
         super().validate(user, job_input)
 
@@ -51,7 +49,7 @@ class ImageHandler(GenerationHandler):
 class ImageEditHandler(ImageHandler):
     job_type = JobType.IMAGE_EDIT
 
-    def validate(self, user: User, job_input: dict[str, Any]) -> None:
+    def validate(self, user: User, job_input: StoredInput) -> None:
         get_source_key(user.id, ImageEditInput.model_validate(job_input))
         super().validate(user, job_input)
 

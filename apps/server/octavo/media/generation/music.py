@@ -1,10 +1,8 @@
-from typing import Any
-
 from octavo.accounts.models import User
 from octavo.capabilities import require_capability
 from octavo.jobs.handlers import JobContext, JobResult
 from octavo.jobs.inputs import MusicInput
-from octavo.jobs.models import JobType
+from octavo.jobs.models import JobType, StoredInput
 from octavo.media.builders import build_song_item
 from octavo.media.generation.base import (
     GenerationHandler,
@@ -24,7 +22,7 @@ class MusicHandler(GenerationHandler):
     quota_type = QuotaType.SONG
     queue = SLOW_QUEUE
 
-    def validate(self, user: User, job_input: dict[str, Any]) -> None:
+    def validate(self, user: User, job_input: StoredInput) -> None:
         require_capability(get_settings().music)
         require_capability(get_settings().chat)
         super().validate(user, job_input)

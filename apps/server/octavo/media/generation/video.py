@@ -1,5 +1,4 @@
 from io import BytesIO
-from typing import Any
 
 from PIL import Image, ImageOps
 
@@ -8,7 +7,7 @@ from octavo.capabilities import require_capability
 from octavo.database import get_utc_now
 from octavo.jobs.handlers import JobContext, JobResult, PendingResult
 from octavo.jobs.inputs import VideoInput
-from octavo.jobs.models import JobType
+from octavo.jobs.models import JobType, StoredInput
 from octavo.media.builders import build_video_item
 from octavo.media.generation.base import (
     GenerationHandler,
@@ -34,7 +33,7 @@ class VideoHandler(GenerationHandler):
     quota_type = QuotaType.VIDEO
     queue = SLOW_QUEUE
 
-    def validate(self, user: User, job_input: dict[str, Any]) -> None:
+    def validate(self, user: User, job_input: StoredInput) -> None:
         require_capability(get_settings().video)
         get_source_key(user.id, VideoInput.model_validate(job_input))
         super().validate(user, job_input)

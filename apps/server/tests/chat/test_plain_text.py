@@ -17,3 +17,17 @@ from octavo.chat.plain_text import extract_paragraphs
 )
 def test_only_markdown_syntax_is_removed(line, expected):
     assert extract_paragraphs(line) == expected
+
+
+def build_table(column_count: int) -> str:
+    return "\n".join(f"|{cell}" * column_count + "|" for cell in ["name", ":-:", "-5"])
+
+
+def test_each_table_cell_is_a_paragraph():
+    assert extract_paragraphs(build_table(2)) == ["name", "name", "-5", "-5"]
+
+
+def test_oversized_table_is_read_as_running_text_without_loss():
+    paragraphs = extract_paragraphs(build_table(4000))
+
+    assert [paragraph.split() for paragraph in paragraphs] == [["name"] * 4000, ["-5"] * 4000]

@@ -7,6 +7,8 @@ export type TextDirection = 'ltr' | 'rtl';
 
 const LETTER_PATTERN = /\p{L}/u;
 const RTL_LETTER_PATTERN = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
+/** The header, which may hold only numbers, and the row below it. */
+const DIRECTION_ROW_COUNT = 2;
 
 /** Applies Unicode's first-strong rule. Returns `undefined` when `text` has no letter. */
 export function detectTextDirection(text: string): TextDirection | undefined {
@@ -20,8 +22,13 @@ export function getDirectionStyle(direction: TextDirection | undefined): TextSty
   return direction && { direction, writingDirection: direction };
 }
 
+/** A list or a table is checked on every update while it streams, so only its start is read. */
+function getBlockStart(block: BlockNode): BlockNode {
+  if (block.type === 'list') return block.items[0]?.children[0] ?? block;
+  if (block.type === 'table') return { ...block, rows: block.rows.slice(0, DIRECTION_ROW_COUNT) };
+  return block;
+}
+
 export function detectBlockDirection(block: BlockNode): TextDirection | undefined {
-  // A list is checked on every update while it streams, so only its first item is read.
-  const firstChild = block.type === 'list' ? block.items[0]?.children[0] : undefined;
-  return detectTextDirection(getBlockText(firstChild ?? block, { isProseOnly: true }));
+  return detectTextDirection(getBlockText(getBlockStart(block), { isProseOnly: true }));
 }

@@ -3,7 +3,7 @@ import { Text } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { createFakeServices } from '../../../test/fakeServices';
-import { ToastProvider } from '../../design';
+import { fonts, ToastProvider } from '../../design';
 import { ServicesProvider } from '../../native';
 import { highlightCode } from '../highlightCode';
 import { Markdown } from './Markdown';
@@ -27,6 +27,25 @@ test('Copy puts the code of its block on the clipboard', () => {
   fireEvent.press(screen.getByRole('button', { name: 'Copy' }));
 
   expect(clipboard.copyText).toHaveBeenCalledWith('x = 1');
+});
+
+test('Copy includes the code that arrived after the first render', () => {
+  const code = 'x = 1\n'.repeat(20) + 'y = 2';
+  const { clipboard } = renderMarkdown(<Markdown text={'```py\nx = 1\n'} isStreaming />);
+  screen.rerender(<Markdown text={'```py\n' + code} isStreaming />);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Copy' }));
+
+  expect(clipboard.copyText).toHaveBeenCalledWith(code);
+});
+
+test('only the header of a long table is bold', () => {
+  renderMarkdown(<Markdown text={'| a |\n| - |\n' + '| a |\n'.repeat(20)} />);
+
+  const [header, ...cells] = screen.getAllByText('a');
+
+  expect(header).toHaveStyle({ fontFamily: fonts.bold });
+  cells.forEach(cell => expect(cell).not.toHaveStyle({ fontFamily: fonts.bold }));
 });
 
 test('code is highlighted by a language alias', () => {

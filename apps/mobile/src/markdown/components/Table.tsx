@@ -6,24 +6,12 @@ import type { ColumnAlignment, TableNode, TableRowNode } from '../nodes';
 import { getInlineText } from '../plainText';
 import { detectTextDirection } from '../textDirection';
 import { CitationScope } from './CitationScope';
+import { estimateColumnWidths } from './columnWidths';
 import { DirectionalView } from './DirectionalView';
 import { InlineList } from './Inline';
+import { areGroupPropsEqual, splitIntoGroups } from './nodeGroups';
 
-const CHARACTER_WIDTH = 8;
-const MIN_COLUMN_CHARACTERS = 4;
-const MAX_COLUMN_CHARACTERS = 22;
-const FULL_WIDTH_PATTERN = /[\u2E80-\uD7AF\uFF00-\uFF60]/g;
 const FLEX_ALIGNMENTS = { left: 'flex-start', center: 'center', right: 'flex-end' } as const;
-
-/** Flexbox has no shared column sizing, so widths are estimated from the length of the text. */
-function estimateColumnWidth(rows: TableRowNode[], columnIndex: number, fontScale: number): number {
-  const characterCount = rows.reduce((maxCount, cells) => {
-    const text = getInlineText(cells[columnIndex] ?? []);
-    return Math.max(maxCount, text.replace(FULL_WIDTH_PATTERN, '__').length + 1);
-  }, MIN_COLUMN_CHARACTERS);
-  const textWidth = Math.min(characterCount, MAX_COLUMN_CHARACTERS) * CHARACTER_WIDTH;
-  return textWidth * fontScale + 2 * spacing.md;
-}
 
 interface TableRowProps {
   cells: TableRowNode;
@@ -64,12 +52,25 @@ const TableRow = memo(function TableRow({ cells, widths, alignments, isHeader }:
   );
 });
 
+interface TableRowGroupProps extends Pick<TableRowProps, 'widths' | 'alignments'> {
+  nodes: TableRowNode[];
+  hasHeader: boolean;
+}
+
+const TableRowGroup = memo(function TableRowGroup({
+  nodes,
+  hasHeader,
+  ...props
+}: TableRowGroupProps) {
+  return nodes.map((cells, index) => (
+    <TableRow key={index} cells={cells} isHeader={hasHeader && index === 0} {...props} />
+  ));
+}, areGroupPropsEqual);
+
 export function Table({ block }: { block: TableNode }) {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const widthsKey = block.alignments
-    .map((_, index) => estimateColumnWidth(block.rows, index, fontScale))
-    .join();
+  const widthsKey = estimateColumnWidths(block, fontScale).join();
   // Keyed by value, so that a new row renders the earlier rows again only if it widens a column.
   const widths = useMemo(() => widthsKey.split(',').map(Number), [widthsKey]);
   return (
@@ -77,13 +78,13 @@ export function Table({ block }: { block: TableNode }) {
       <DirectionalView block={block} style={[styles.frame, { borderColor: colors.border }]}>
         <ScrollView horizontal focusable contentContainerStyle={styles.grow}>
           <View role="table" style={styles.grow}>
-            {block.rows.map((cells, index) => (
-              <TableRow
+            {splitIntoGroups(block.rows).map((rows, index) => (
+              <TableRowGroup
                 key={index}
-                cells={cells}
+                nodes={rows}
                 widths={widths}
                 alignments={block.alignments}
-                isHeader={index === 0}
+                hasHeader={index === 0}
               />
             ))}
           </View>

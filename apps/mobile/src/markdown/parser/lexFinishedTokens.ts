@@ -1,43 +1,47 @@
-import type { Token, Tokens } from 'marked';
+import type { Token } from 'marked';
 
 import { lexMarkdown } from './lexMarkdown';
+import { splitOpenToken } from './splitOpenToken';
 
 interface FinishedTokens {
   tokens: Token[];
-  /** The last token is the first part of a list, whose last item is still open. */
-  endsInsideList: boolean;
+  /** Not `null` when the last token is the first part of a block; see `splitOpenToken`. */
+  openingLines: string | null;
 }
 
-export const NO_FINISHED_TOKENS: FinishedTokens = { tokens: [], endsInsideList: false };
+export const NO_FINISHED_TOKENS: FinishedTokens = { tokens: [], openingLines: null };
 
-/** A complete line that starts a block after a blank line, or that starts a list item. */
-const BOUNDARY_PATTERN = /\n(?:\n\S|(?:[-+*]|\d+[.)]) ).*\n/;
-
-function omitLastItem(list: Tokens.List): Tokens.List {
-  const items = list.items.slice(0, -1);
-  return { ...list, items, raw: items.map(item => item.raw).join('') };
-}
+/** A display formula or a link definition, which takes in later lines once it is closed. */
+const MULTILINE_OPENER_PATTERN = /^ {0,3}(?:\$\$|\\?\[)/m;
 
 /**
  * Returns the leading tokens of `source` that no appended text can change. A block is final once a
  * blank line and the complete first line of another block follow it: until then, `2` may still
- * become `2. item`. A list item is final once the complete first line of the next item follows it.
+ * become `2. item`. It is also final once the first part of a later block is.
  */
 export function lexFinishedTokens(source: string): FinishedTokens {
-  if (!BOUNDARY_PATTERN.test(source)) return NO_FINISHED_TOKENS;
   const tokens = lexMarkdown(source.slice(0, source.lastIndexOf('\n') + 1));
   let offset = 0;
-  let finishedCount = 0;
+  let finished = { count: 0, offset };
+  let last = finished;
   for (const [index, token] of tokens.entries()) {
     // marked rewrites `raw` when it merges tokens; later offsets are then unknown.
     if (!source.startsWith(token.raw, offset)) break;
-    if (token.type !== 'space' && source.endsWith('\n\n', offset)) finishedCount = index;
+    if (token.type !== 'space') {
+      last = { count: index, offset };
+      if (source.endsWith('\n\n', offset)) finished = last;
+    }
     offset += token.raw.length;
   }
 
-  const finishedTokens = tokens.slice(0, finishedCount);
-  const openToken = tokens[finishedCount];
-  const endsInsideList = openToken?.type === 'list' && openToken.items.length > 1;
-  if (endsInsideList) finishedTokens.push(omitLastItem(openToken as Tokens.List));
-  return { tokens: finishedTokens, endsInsideList };
+  const lastToken = tokens[last.count];
+  const split = lastToken && splitOpenToken(lastToken);
+  const leadingSource = source.slice(finished.offset, source.indexOf('\n', last.offset));
+  if (!split || MULTILINE_OPENER_PATTERN.test(leadingSource)) {
+    return { tokens: tokens.slice(0, finished.count), openingLines: null };
+  }
+  return {
+    tokens: [...tokens.slice(0, last.count), split.finishedToken],
+    openingLines: split.openingLines,
+  };
 }

@@ -3,7 +3,10 @@ import { Lexer, Marked, type Token, type TokensList } from 'marked';
 import { extensions } from './extensions';
 
 const MAX_NESTING_DEPTH = 10;
-const TEXT_BEFORE_FORMULA_PATTERN = /^(?:(?![=-]+\n).+\n)+? {0,3}(?:\$\$|\\\[)/;
+/** marked pads each row to the header's width, so a short text could produce millions of cells. */
+const MAX_TABLE_COLUMN_COUNT = 64;
+const WIDE_HEADER_PATTERN = new RegExp(`^(?:[^|\\n]*\\|){${MAX_TABLE_COLUMN_COUNT + 2}}`);
+const TEXT_BEFORE_FORMULA_PATTERN = /^(?:(?! {0,3}[=-]+[ \t]*\n).+\n)+? {0,3}(?:\$\$|\\\[)/;
 
 const { defaults: lexerOptions } = new Marked({
   extensions,
@@ -11,6 +14,7 @@ const { defaults: lexerOptions } = new Marked({
   tokenizer: {
     // A line of a formula that holds only `=` is not a heading underline.
     lheading: source => (TEXT_BEFORE_FORMULA_PATTERN.test(source) ? undefined : false),
+    table: source => (WIDE_HEADER_PATTERN.test(source) ? undefined : false),
     // A single tilde marks a range (`10~20`).
     del: source => (source.startsWith('~~') ? false : undefined),
   },

@@ -95,6 +95,14 @@ describe('block syntax', () => {
     expect(convertToPlainText('| a<br>b |\n| - |')).toBe('a\nb');
   });
 
+  test.each([
+    [64, 'table'],
+    [65, 'text'],
+  ])('a table with %i columns is parsed as %s', (columnCount, expectedType) => {
+    const markdown = `${'|a'.repeat(columnCount)}|\n${'|-'.repeat(columnCount)}|\nrow`;
+    expect(parseMarkdown(markdown).map(block => block.type)).toEqual([expectedType]);
+  });
+
   test('task items carry their state', () => {
     const { items } = parseMarkdown('- [x] a\n- [ ] b\n- c')[0];
     expect(items.map(item => item.isChecked)).toEqual([true, false, null]);

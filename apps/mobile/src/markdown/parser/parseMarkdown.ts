@@ -10,8 +10,11 @@ import { lexMarkdown } from './lexMarkdown';
 interface FinishedPart {
   source: string;
   blocks: BlockNode[];
-  /** The text after `source` continues the list that `blocks` ends with. */
-  endsInsideList: boolean;
+  /**
+   * Not `null` when the text after `source` continues the last of `blocks`. That text is parsed
+   * behind these lines: the opening fence of a code block, or the header of a table.
+   */
+  openingLines: string | null;
 }
 
 export interface ParsedMarkdown {
@@ -19,12 +22,14 @@ export interface ParsedMarkdown {
   finishedPart: FinishedPart;
   /** The blocks after `finishedPart`, which are parsed again on each update. */
   openBlocks: BlockNode[];
+  sourceLength: number;
 }
 
 export const EMPTY_MARKDOWN: ParsedMarkdown = {
   blocks: [],
-  finishedPart: { source: '', blocks: [], endsInsideList: false },
+  finishedPart: { source: '', blocks: [], openingLines: null },
   openBlocks: [],
+  sourceLength: 0,
 };
 
 const LINK_DEFINITION_PATTERN = /^[ \t>*+\-\d.)]*\[(?:\\.|[^\]\\])+\]:/m;
@@ -33,17 +38,29 @@ function normalizeLineEndings(text: string): string {
   return text.replace(/\r\n?/g, '\n');
 }
 
+/** Returns the block that consists of both parts, or both when they are not of one type. */
+function joinBlockParts(first: BlockNode, second: BlockNode): BlockNode[] {
+  if (first.type === 'list' && second.type === 'list') {
+    return [{ ...first, items: first.items.concat(second.items) }];
+  }
+  if (first.type === 'table' && second.type === 'table') {
+    // Each part starts with the header.
+    return [{ ...first, rows: first.rows.concat(second.rows.slice(1)) }];
+  }
+  if (first.type === 'codeBlock' && second.type === 'codeBlock') {
+    return [{ ...first, code: first.code + second.code }];
+  }
+  return [first, second];
+}
+
 function appendBlocks(
-  { blocks, endsInsideList }: FinishedPart,
+  { blocks, openingLines }: FinishedPart,
   nextBlocks: BlockNode[]
 ): BlockNode[] {
-  const list = blocks.at(-1);
+  const lastBlock = blocks.at(-1);
   const [continuation, ...laterBlocks] = nextBlocks;
-  if (!endsInsideList || list?.type !== 'list' || continuation?.type !== 'list') {
-    return [...blocks, ...nextBlocks];
-  }
-  const items = [...list.items, ...continuation.items];
-  return [...blocks.slice(0, -1), { ...list, items }, ...laterBlocks];
+  if (openingLines === null || !lastBlock || !continuation) return [...blocks, ...nextBlocks];
+  return [...blocks.slice(0, -1), ...joinBlockParts(lastBlock, continuation), ...laterBlocks];
 }
 
 export function parseMarkdown(text: string): BlockNode[] {
@@ -67,12 +84,17 @@ export function updateMarkdown(
   );
   const base = (isAppended && !hasLinkDefinition ? previous : EMPTY_MARKDOWN).finishedPart;
 
-  const remainder = source.slice(base.source.length);
-  const { tokens, endsInsideList } =
-    isStreaming && !hasLinkDefinition ? lexFinishedTokens(remainder) : NO_FINISHED_TOKENS;
+  const repeatedLines = base.openingLines ?? '';
+  const remainder = repeatedLines + source.slice(base.source.length);
+  // Only a completed line can finish a block.
+  const hasNewLine = !isAppended || source.includes('\n', previous.sourceLength);
+  const { tokens, openingLines } =
+    isStreaming && hasNewLine && !hasLinkDefinition
+      ? lexFinishedTokens(remainder)
+      : NO_FINISHED_TOKENS;
   const newSource = tokens.map(token => token.raw).join('');
   const newBlocks = convertBlockTokens(tokens);
-  const openSource = remainder.slice(newSource.length);
+  const openSource = (openingLines ?? '') + remainder.slice(newSource.length);
   const remainderBlocks = copyWithStructuralSharing(previous.openBlocks, [
     ...newBlocks,
     ...parseMarkdown(isStreaming ? completeMarkdown(openSource) : openSource),
@@ -82,10 +104,11 @@ export function updateMarkdown(
     tokens.length === 0
       ? base
       : {
-          source: base.source + newSource,
+          source: base.source + newSource.slice(repeatedLines.length),
           blocks: appendBlocks(base, remainderBlocks.slice(0, newBlocks.length)),
-          endsInsideList,
+          openingLines,
         };
   const openBlocks = remainderBlocks.slice(newBlocks.length);
-  return { blocks: appendBlocks(finishedPart, openBlocks), finishedPart, openBlocks };
+  const blocks = appendBlocks(finishedPart, openBlocks);
+  return { blocks, finishedPart, openBlocks, sourceLength: source.length };
 }

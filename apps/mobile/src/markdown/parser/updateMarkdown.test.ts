@@ -9,6 +9,8 @@ const FRAGMENTS = [
   ...['# ', '- ', '1. ', '2. ', '> ', '- [x] ', '---', '===', '```', '````', '~~~', '<!--', '-->'],
   ...['| a | b |\n', '|---|---|\n', '*', '**', '`', '~~', '$', '$$', '\\[', '\\]', '&amp;'],
   ...['[ref]', '[ref]: https://example.com', '[a](https://example.com)', '[p. 3]', '<div>'],
+  ...['\n```js\none\ntwo\n', '\n  ~~~\n  one\n\ttwo\n', '\n```\n', '\n$$\n', 'line\n'],
+  ...['\n| a | b |\n|---|---|\n| 1 | 2 |\n| 3 |\n', 'a|b\n-|-\n1\n2\n'],
 ];
 
 function getStreamingText(markdown) {
@@ -45,6 +47,28 @@ test('a list item is finished once the first line of the next item is complete',
   );
 });
 
+test('a code line is finished once the next line is complete', () => {
+  const { finishedPart } = updateMarkdown(EMPTY_MARKDOWN, 'Run:\n```sh\none\ntwo\n', true);
+
+  expect(finishedPart.source).toBe('Run:\n```sh\none\n');
+});
+
+test('a table row is finished once the next row is complete', () => {
+  const { finishedPart } = updateMarkdown(EMPTY_MARKDOWN, '|a|\n|-|\n|1|\n|2|\n', true);
+
+  expect(finishedPart.source).toBe('|a|\n|-|\n|1|\n');
+});
+
+test.each([
+  ['a fence inside a formula', '$$\n```\none\ntwo\n', '$$'],
+  ['a table header that alone starts a list', 'Text\n2. a|b\n-|-\n1\n2\n', '3'],
+  ['blank lines in code', '```\n\none\n\n\ntwo\n', '\n```'],
+])('%s streams to the same blocks', (_name, start, end) => {
+  const parsed = updateMarkdown(EMPTY_MARKDOWN, start, true);
+
+  expect(updateMarkdown(parsed, start + end, false).blocks).toEqual(parseMarkdown(start + end));
+});
+
 test('unchanged items of an open list keep their identity', () => {
   const before = updateMarkdown(EMPTY_MARKDOWN, '- one\n- tw', true);
   const after = updateMarkdown(before, '- one\n- two', true);
@@ -64,6 +88,7 @@ test.each([
   'Call `run()` or (`stop()`) now\n\n```python\nx = 1\n```\n\nDone',
   '- **One**: a\n  - two\n- [x] three\n\n1. `four`',
   'Table:\n\n| a | b |\n| --- | --- |\n| **1** | 2 |\n',
+  '```js\none\n\ntwo\nthree\n```\n\n| a |\n| - |\n| 1 |\n| **2** |\n| 3 |\n\nDone',
   'So $x^2$ and \\(y\\):\n\n$$\nz\n$$\n\n\\[w\\] done',
   'See [the docs](https://example.com) now',
 ])('no prefix of %j shows a marker', markdown => {

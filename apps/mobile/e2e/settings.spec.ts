@@ -1,11 +1,18 @@
 import type { Page } from '@playwright/test';
 
-import { type Account, expect, test } from './support';
+import { type Account, type Backend, expect, test } from './support';
+import { updateDevice } from './support/device';
 
 let account: Account;
 
 function readDeviceStorage(page: Page): Promise<string> {
   return page.evaluate(() => JSON.stringify(localStorage));
+}
+
+function expectRevokedToken(backend: Backend): Promise<void> {
+  return expect(() =>
+    expect(backend.callApi(account, 'GET', '/sync')).rejects.toThrow('401')
+  ).toPass({ timeout: 20_000 });
 }
 
 test.beforeEach(async ({ app, page }) => {
@@ -37,7 +44,20 @@ test('sign-out returns to Welcome and revokes the token', async ({ page, backend
   await page.getByTestId('dialog-confirm').click();
 
   await expect(page.getByTestId('welcome-screen')).toBeVisible();
-  await expect(backend.callApi(account, 'GET', '/sync')).rejects.toThrow('401');
+  await expectRevokedToken(backend);
+});
+
+test('an offline sign-out revokes the token after a restart', async ({ app, page, backend }) => {
+  await updateDevice(page, { isOffline: true });
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByTestId('dialog-confirm').click();
+  await expect(page.getByTestId('welcome-screen')).toBeVisible();
+  await app.open();
+  await expect(page.getByTestId('welcome-screen')).toBeVisible();
+
+  await updateDevice(page, { isOffline: false });
+
+  await expectRevokedToken(backend);
 });
 
 test('exports a ZIP file', async ({ page }) => {

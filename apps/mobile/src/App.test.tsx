@@ -54,6 +54,18 @@ test('announces going offline once, however many screens are mounted', async () 
   expect(getAnnouncements()).toEqual(["You're offline"]);
 });
 
+test('revokes a signed-out token when the server answers again', async () => {
+  const server = createFakeApi();
+  server.respond('POST /auth/sign-out', NETWORK_FAILURE, '');
+  server.respond('GET /health', { status: 'ok' });
+  const services = createFakeServices();
+  await services.secureStorage.setItem(STORAGE_KEYS.pendingRevocations, '["token"]');
+
+  render(<App services={services} />);
+
+  await waitFor(() => expect(server.getRequests('POST /auth/sign-out')).toHaveLength(2));
+});
+
 test('sends an unfinished transaction again at launch', async () => {
   const server = createSignedInApi();
   server.respond('POST /purchases', buildUser({ isPro: true }));

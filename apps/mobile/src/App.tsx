@@ -14,6 +14,7 @@ import {
   useAutomaticSync,
   useConnectivityMonitor,
   usePersistence,
+  useTokenRevocation,
 } from './state';
 
 /** Work that continues whichever screen is open. */
@@ -22,6 +23,7 @@ function BackgroundTasks() {
   useOfflineAnnouncement();
   useAutomaticSync();
   usePersistence();
+  useTokenRevocation();
   useTransactionRecovery();
   return null;
 }

@@ -16,8 +16,11 @@ interface ApiClientDelegate {
 }
 
 export interface ApiClient {
-  /** Resolves to the response body, and rejects only with an `ApiError`. */
-  request<Body>(config: AxiosRequestConfig): Promise<Body>;
+  /**
+   * Resolves to the response body, and rejects only with an `ApiError`. `token` defaults to the
+   * token of the session.
+   */
+  request<Body>(config: AxiosRequestConfig, token?: string): Promise<Body>;
   /** Aborts every open request and response stream. */
   abortAll(): void;
 }
@@ -31,9 +34,11 @@ export function createApiClient(baseUrl: string, delegate: ApiClientDelegate): A
   const http = axios.create({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS });
   const openControllers = new Set<AbortController>();
 
-  async function send<Body>(config: AxiosRequestConfig): Promise<Body> {
+  async function send<Body>(
+    config: AxiosRequestConfig,
+    token = delegate.getToken()
+  ): Promise<Body> {
     if (!delegate.isConnected()) throw new ApiError('offline');
-    const token = delegate.getToken();
     const headers = { ...config.headers, ...(token && { Authorization: `Bearer ${token}` }) };
     const controller = new AbortController();
     forwardAbort(config.signal, controller);
@@ -49,18 +54,21 @@ export function createApiClient(baseUrl: string, delegate: ApiClientDelegate): A
     } catch (error) {
       openControllers.delete(controller);
       const apiError = controller.signal.aborted ? new ApiError('canceled') : toApiError(error);
-      delegate.onError(apiError);
+      // A 401 for another token must not end the session.
+      if (apiError.code !== 'unauthorized' || token === delegate.getToken())
+        delegate.onError(apiError);
       throw apiError;
     }
   }
 
   return {
-    async request<Body>(config: AxiosRequestConfig) {
+    async request<Body>(config: AxiosRequestConfig, token?: string) {
       try {
-        return await send<Body>(config);
+        return await send<Body>(config, token);
       } catch (error) {
         const isConsentRequired = toApiError(error).code === 'consent_required';
-        if (isConsentRequired && (await delegate.requestConsent())) return send<Body>(config);
+        if (isConsentRequired && (await delegate.requestConsent()))
+          return send<Body>(config, token);
         throw error;
       }
     },

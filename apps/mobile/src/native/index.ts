@@ -1,6 +1,7 @@
 export * from './audioFocus';
 export * from './billing';
 export * from './emitter';
+export * from './operationQueue';
 export * from './permissions';
 export * from './services';
 export type * from './audioPlayer';

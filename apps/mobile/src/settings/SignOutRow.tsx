@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmDialog, ListRow, Spinner } from '../design';
 import {
   selectHasUnsavedRecordings,
+  signOut,
   useAppDispatch,
   useAppSelector,
   useAsyncAction,
 } from '../state';
-import { signOut } from './accountActions';
 
 export function SignOutRow() {
   const { t } = useTranslation();

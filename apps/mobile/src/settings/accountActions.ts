@@ -1,14 +1,6 @@
 import { api, ApiError } from '../api';
 import { type AppThunk, callApi, endSession } from '../state';
 
-/** Revokes the token if the server can be reached, and clears the device either way. */
-export function signOut(): AppThunk<Promise<void>> {
-  return async dispatch => {
-    await dispatch(callApi(api.endpoints.signOut, undefined)).catch(() => undefined);
-    await dispatch(endSession());
-  };
-}
-
 /** Clears the device only after the server has accepted the deletion. */
 export function deleteAccount(): AppThunk<Promise<void>> {
   return async dispatch => {

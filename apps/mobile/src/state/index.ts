@@ -33,3 +33,4 @@ export * from './useAutomaticSync';
 export * from './useConnectivityMonitor';
 export * from './useIsForeground';
 export * from './usePersistence';
+export * from './useTokenRevocation';

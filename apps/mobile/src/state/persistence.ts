@@ -7,6 +7,7 @@ import type { AppThunk } from './thunk';
 
 export const STORAGE_KEYS = {
   token: 'sessionToken',
+  pendingRevocations: 'pendingRevocations',
   preferences: 'preferences',
   snapshot: 'accountSnapshot',
 } as const;
@@ -23,7 +24,7 @@ const persistenceByName: Partial<Record<SliceName, SlicePersistence<unknown>>> =
 const PERSISTED_NAMES = Object.keys(PERSISTED_SLICES) as SliceName[];
 
 /** Returns null for a missing or unreadable value, so that a damaged cache cannot block launch. */
-async function readJson<Value>(storage: StringStorage, key: string): Promise<Value | null> {
+export async function readJson<Value>(storage: StringStorage, key: string): Promise<Value | null> {
   try {
     return JSON.parse((await storage.getItem(key)) ?? 'null') as Value | null;
   } catch {

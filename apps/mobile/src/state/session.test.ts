@@ -6,11 +6,13 @@ import {
   changeLanguage,
   changesReceived,
   endSession,
+  expireSession,
   preferencesChanged,
   restoreSession,
   saveSnapshot,
   selectConversations,
   selectIsSignedIn,
+  selectLanguage,
   selectThemePreference,
   startSession,
   STORAGE_KEYS,
@@ -101,6 +103,14 @@ test('after a 401 the same account gets its stored data back', async () => {
 
   expect(selectConversations(store.getState())).toEqual([conversation]);
   expect(services.files.clear).not.toHaveBeenCalled();
+});
+
+test('after a 401 the next launch does not ask for the language', async () => {
+  const { store, services } = await createSavedSession();
+
+  await store.dispatch(expireSession());
+
+  expect(selectLanguage(await relaunchApp(services))).toBe('en');
 });
 
 test('a 401 for a deleted account clears the device', async () => {

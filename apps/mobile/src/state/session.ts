@@ -10,22 +10,28 @@ import {
   STORAGE_KEYS,
 } from './persistence';
 import { preferencesChanged } from './preferencesSlice';
+import { addPendingRevocation, readPendingRevocations } from './revocation';
 import { slicesRestored } from './rootReducer';
-import { sessionEnded, sessionStarted } from './sessionSlice';
+import { selectToken, sessionEnded, sessionStarted } from './sessionSlice';
 import type { AppThunk } from './thunk';
 
 /** Loads what the previous launch stored. It makes no request, so it also works offline. */
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services: { keyValueStorage, secureStorage } }) => {
-    const [preferences, token, snapshot] = await Promise.all([
+    const [preferences, token, signedOutTokens, snapshot] = await Promise.all([
       readPreferences(keyValueStorage),
       secureStorage.getItem(STORAGE_KEYS.token),
+      readPendingRevocations(secureStorage),
       readSnapshot(keyValueStorage),
     ]);
     if (preferences) dispatch(preferencesChanged(preferences));
-    if (token) dispatch(sessionStarted(token));
-    if (token && snapshot) dispatch(slicesRestored(snapshot.slices));
+    const isSignOutInterrupted = token !== null && signedOutTokens.includes(token);
+    if (token && !isSignOutInterrupted) {
+      dispatch(sessionStarted(token));
+      if (snapshot) dispatch(slicesRestored(snapshot.slices));
+    }
     await dispatch(applyLanguage());
+    if (isSignOutInterrupted) await dispatch(endSession());
   };
 }
 
@@ -46,7 +52,7 @@ function resetSession(): AppThunk<Promise<void>> {
     dispatch(preferencesChanged({ language: getActiveLanguage().tag }));
     dispatch(sessionEnded());
     dispatch(api.util.resetApiState());
-    return services.secureStorage.clear();
+    return services.secureStorage.removeItem(STORAGE_KEYS.token);
   };
 }
 
@@ -76,6 +82,18 @@ export function endSession(): AppThunk<Promise<void>> {
   };
 }
 
+/** Ends the session without waiting for the server. `useTokenRevocation` then revokes the token. */
+export function signOut(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services }) => {
+    const token = selectToken(getState());
+    try {
+      if (token) await addPendingRevocation(services.secureStorage, token);
+    } finally {
+      await dispatch(endSession());
+    }
+  };
+}
+
 /**
  * Ends a session that the server no longer accepts. The user got no warning, so the snapshot and
  * the files stay until the next sign-in, which restores them for this account or deletes them.
@@ -83,5 +101,6 @@ export function endSession(): AppThunk<Promise<void>> {
 export function expireSession(): AppThunk<Promise<void>> {
   return async dispatch => {
     await Promise.all([dispatch(saveSnapshot()), dispatch(resetSession())]);
+    await dispatch(savePreferences());
   };
 }

@@ -4,7 +4,7 @@ import { v4 as createUuid } from 'uuid';
 import type { AudioRecorderService, AudioRecording, RecordingListener } from '../audioRecorder';
 import { createDirectory, STORAGE_DIRECTORY } from './fileSystem';
 import { startMicrophoneService } from './microphoneService';
-import { createOperationQueue } from './operationQueue';
+import { createOperationQueue } from '../operationQueue';
 import {
   assembleRecording,
   deleteRecordingFiles,

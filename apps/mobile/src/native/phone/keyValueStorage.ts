@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
 import type { StringStorage } from '../storage';
-import { createOperationQueue } from './operationQueue';
+import { createOperationQueue } from '../operationQueue';
 
 // Android reads a row through a 2 MB CursorWindow, and a code unit takes up to 3 bytes in it.
 // iOS has no such limit, and there only the write of a single key is atomic.

@@ -1,5 +1,6 @@
 import { expect, test } from './support';
 import { askThroughApi, attachPhoto, sendMessage, startChat, waitForAnswer } from './support/chat';
+import { updateDevice } from './support/device';
 
 test.beforeEach(({ backend }) => backend.setFaults({ tokenIntervalMs: 0 }));
 
@@ -17,6 +18,22 @@ test('an attached photo reaches the model and stays with its question', async ({
   await waitForAnswer(page);
   await expect(page.getByTestId('question-photo').getByRole('img')).toBeVisible();
   expect(JSON.stringify((await backend.listProviderRequests())[0])).toContain('image_url');
+});
+
+test('a sent photo shows offline after a restart', async ({ app, page }) => {
+  await app.signIn();
+  await page.getByTestId('tool-chat').click();
+  await attachPhoto(page);
+  await sendMessage(page, 'What is this?');
+  await waitForAnswer(page);
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('photos/');
+  await updateDevice(page, { isOffline: true });
+  await app.open();
+
+  await page.getByTestId('recent-conversation').click();
+
+  const photo = page.getByTestId('question-photo').getByRole('img');
+  await expect(photo).toHaveJSProperty('naturalWidth', 320);
 });
 
 test('dictation appends editable text to the draft', async ({ app, page }) => {

@@ -14,6 +14,7 @@ import {
   useAutomaticSync,
   useConnectivityMonitor,
   usePersistence,
+  usePhotoCache,
   useTokenRevocation,
 } from './state';
 
@@ -23,6 +24,7 @@ function BackgroundTasks() {
   useOfflineAnnouncement();
   useAutomaticSync();
   usePersistence();
+  usePhotoCache();
   useTokenRevocation();
   useTransactionRecovery();
   return null;

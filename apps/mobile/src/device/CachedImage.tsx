@@ -6,7 +6,7 @@ import type { UrlRefresh } from './useUrlRefresh';
 
 interface CachedImageProps extends Pick<
   ImageProps,
-  'contentFit' | 'accessibilityLabel' | 'testID' | 'allowDownscaling' | 'onLoad'
+  'contentFit' | 'accessibilityLabel' | 'testID' | 'allowDownscaling' | 'cachePolicy' | 'onLoad'
 > {
   url: string;
   /** Identifies the file in the disk cache, because a signed URL changes. */

@@ -1,4 +1,4 @@
-import type { ImageContentFit } from 'expo-image';
+import type { ImageProps } from 'expo-image';
 import { useState } from 'react';
 
 import { api, type Photo } from '../api';
@@ -6,10 +6,11 @@ import { callApi, useAppDispatch } from '../state';
 import { CachedImage } from './CachedImage';
 import { useUrlRefresh } from './useUrlRefresh';
 
-interface PhotoImageProps {
+interface PhotoImageProps extends Pick<
+  ImageProps,
+  'contentFit' | 'accessibilityLabel' | 'cachePolicy'
+> {
   photo: Pick<Photo, 'id' | 'remoteUrl'>;
-  contentFit?: ImageContentFit;
-  accessibilityLabel?: string;
 }
 
 /** Fills its parent with an uploaded photo. */

@@ -28,6 +28,7 @@ export * from './store';
 export * from './sync';
 export * from './syncSlice';
 export * from './thunk';
+export * from './transcriptCacheSlice';
 export * from './useAsyncAction';
 export * from './useAutomaticSync';
 export * from './useConnectivityMonitor';

@@ -29,4 +29,6 @@ export const PERSISTED_SLICES: { [Name in keyof RootState]?: SlicePersistence<Ro
   audioRecordings: {},
   chatOptions: { prepare: state => ({ ...state, hiddenIds: [] }) },
   threads: { prepare: prepareThreadsForStorage },
+  photoFiles: {},
+  transcriptCache: {},
 };

@@ -6,6 +6,7 @@ import { audioRecordingsSlice } from './audioRecordingsSlice';
 import { awaitedJobsSlice } from './awaitedJobsSlice';
 import { answerStreamsSlice } from './chat/answerStreamsSlice';
 import { chatOptionsSlice } from './chat/chatOptionsSlice';
+import { photoFilesSlice } from './chat/photoFilesSlice';
 import { threadsSlice } from './chat/threadsSlice';
 import { connectivitySlice } from './connectivitySlice';
 import { documentUploadsSlice } from './documentUploadsSlice';
@@ -17,6 +18,7 @@ import { recorderSlice } from './recorderSlice';
 import { recordingsSlice } from './recordingsSlice';
 import { sessionEnded, sessionSlice, sessionStarted } from './sessionSlice';
 import { syncSlice } from './syncSlice';
+import { transcriptCacheSlice } from './transcriptCacheSlice';
 
 const combinedReducer = combineSlices(
   api,
@@ -35,7 +37,9 @@ const combinedReducer = combineSlices(
   awaitedJobsSlice,
   generationDraftsSlice,
   chatOptionsSlice,
-  threadsSlice
+  threadsSlice,
+  photoFilesSlice,
+  transcriptCacheSlice
 );
 
 export type RootState = ReturnType<typeof combinedReducer>;

@@ -70,6 +70,20 @@ test('applies only the migrations after the stored version, in order', () => {
   expect(migrateSlices({ steps: '' }, 1, migrations)).toEqual({ steps: 'bc' });
 });
 
+test('a snapshot of format version 0 keeps its slices and gains empty caches', async () => {
+  const { services } = await createSavedSession();
+  const snapshot = JSON.parse(await services.keyValueStorage.getItem(STORAGE_KEYS.snapshot));
+  const { photoFiles, transcriptCache, ...slices } = snapshot.slices;
+  const releasedSnapshot = JSON.stringify({ ...snapshot, version: 0, slices });
+  await services.keyValueStorage.setItem(STORAGE_KEYS.snapshot, releasedSnapshot);
+
+  expect(await relaunchApp(services)).toMatchObject({
+    ...slices,
+    photoFiles: {},
+    transcriptCache: [],
+  });
+});
+
 test('sign-out deletes the token, the snapshot and the files', async () => {
   const { store, services } = await createSavedSession();
 

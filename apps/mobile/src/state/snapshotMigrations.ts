@@ -7,7 +7,9 @@ type SnapshotMigration = (slices: StoredSlices) => StoredSlices;
  * The entry at index N converts format version N to N + 1. Append one whenever a persisted slice
  * changes shape: recordings and drafts exist only on the device, so a snapshot is never discarded.
  */
-export const SNAPSHOT_MIGRATIONS: SnapshotMigration[] = [];
+export const SNAPSHOT_MIGRATIONS: SnapshotMigration[] = [
+  slices => ({ ...slices, photoFiles: {}, transcriptCache: [] }),
+];
 
 export function migrateSlices(
   slices: StoredSlices,

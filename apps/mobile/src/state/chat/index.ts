@@ -4,5 +4,8 @@ export * from './answerStreamsSlice';
 export * from './chatOptionsSlice';
 export * from './conversations';
 export * from './history';
+export { deletePhotoFile } from './photoCache';
+export { selectPhotoFile } from './photoFilesSlice';
 export { getEditPosition, type Thread, type UnsentMessage } from './thread';
 export * from './threadsSlice';
+export * from './usePhotoCache';

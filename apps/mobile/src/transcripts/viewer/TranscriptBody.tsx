@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { api, type Transcript } from '../../api';
+import type { Transcript } from '../../api';
 import { ErrorState, SkeletonRows, spacing } from '../../design';
 import { LoadFailureNotice, useRemotePlayback, useUrlRefresh } from '../../device';
 import { useErrorMessage } from '../../i18n';
@@ -10,6 +10,7 @@ import { fetchTranscript } from './requests';
 import { SegmentList } from './SegmentList';
 import { TranscriptPlayer } from './TranscriptPlayer';
 import { findSegmentIndex } from './transcriptText';
+import { useTranscriptSegments } from './useTranscriptSegments';
 
 interface TranscriptBodyProps {
   transcript: Transcript;
@@ -20,7 +21,7 @@ interface TranscriptBodyProps {
 export function TranscriptBody({ transcript, startSec }: TranscriptBodyProps) {
   const dispatch = useAppDispatch();
   const getErrorMessage = useErrorMessage();
-  const { data, error, refetch } = api.useListTranscriptSegmentsQuery(transcript.id);
+  const { segments, error, refetch } = useTranscriptSegments(transcript.id);
   const urlRefresh = useUrlRefresh(transcript.id, () => dispatch(fetchTranscript(transcript.id)));
   const playback = useRemotePlayback(transcript.remoteUrl, transcript.durationSec, urlRefresh);
   const { isPlaying, positionSec, seekTo } = playback;
@@ -28,17 +29,17 @@ export function TranscriptBody({ transcript, startSec }: TranscriptBodyProps) {
   useEffect(() => {
     if (startSec === undefined) return;
     // A citation gives whole seconds, so it lies just before the segment that it names.
-    const citedSegment = data?.items.find(segment => Math.floor(segment.startSec) === startSec);
+    const citedSegment = segments?.find(segment => Math.floor(segment.startSec) === startSec);
     seekTo(citedSegment?.startSec ?? startSec);
-  }, [data, seekTo, startSec]);
+  }, [segments, seekTo, startSec]);
 
   function renderSegments() {
-    if (data) {
+    if (segments) {
       const hasPosition = isPlaying || positionSec > 0 || startSec !== undefined;
-      const activeIndex = hasPosition ? findSegmentIndex(data.items, positionSec) : -1;
+      const activeIndex = hasPosition ? findSegmentIndex(segments, positionSec) : -1;
       return (
         <SegmentList
-          segments={data.items}
+          segments={segments}
           activeIndex={activeIndex}
           onSegmentPress={playback.playFrom}
         />

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { api, type Transcript } from '../../api';
+import type { Transcript } from '../../api';
 import { useToast } from '../../design';
 import { useFormatters } from '../../i18n';
 import { useCopyText } from '../../markdown';
 import { useServices, type DialogOutcome } from '../../native';
 import { formatPlainText, formatSubtitles } from './transcriptText';
+import { useTranscriptSegments } from './useTranscriptSegments';
 
 interface TranscriptExport {
   isReady: boolean;
@@ -20,15 +21,15 @@ export function useTranscriptExport({ id, title }: Transcript): TranscriptExport
   const { files, share } = useServices();
   const copyText = useCopyText();
   const showToast = useToast();
-  const { data } = api.useListTranscriptSegmentsQuery(id);
-  const segments = data?.items ?? [];
+  const loadedSegments = useTranscriptSegments(id).segments;
+  const segments = loadedSegments ?? [];
 
   function reportOutcome(outcome: DialogOutcome) {
     if (outcome === 'failed') showToast({ message: t('errors.unknown') });
   }
 
   return {
-    isReady: data !== undefined,
+    isReady: loadedSegments !== undefined,
     copyTranscript: () => copyText(formatPlainText(segments, formatDuration)),
     async shareText() {
       reportOutcome(

@@ -1,7 +1,6 @@
 """Makes an answer terminal. Its status, text and refund change in one transaction, exactly once."""
 
 from dataclasses import dataclass
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import bindparam, delete, update
@@ -65,22 +64,24 @@ def load_turn(answer: Message) -> Turn:
     return Turn(conversation, question, answer)
 
 
-def _build_answer_values(answer: Message, outcome: Outcome) -> dict[str, Any]:
-    values: dict[str, Any] = {
+def _build_answer_values(answer: Message, outcome: Outcome) -> dict[str, object]:
+    content = outcome.text
+    is_discarded = answer.replaces_id is not None and not outcome.is_delivered
+    values: dict[str, object] = {
         "status": outcome.status,
         "error": outcome.error,
-        "content": outcome.text,
         "lease_expires_at": None,
-        "is_discarded": answer.replaces_id is not None and not outcome.is_delivered,
+        "is_discarded": is_discarded,
     }
     if outcome.grounding:
         cited_answer = outcome.grounding.resolve_citations(outcome.text)
-        values["content"] = cited_answer.text
+        content = cited_answer.text
         values["citations"] = cited_answer.citations
         values["source_chunks"] = [chunk.model_dump() for chunk in cited_answer.source_chunks]
         values["is_sampled"] = outcome.grounding.is_sampled
-    if not values["is_discarded"]:
-        values["search_terms"] = build_search_terms(answer.user_id, values["content"])
+    values["content"] = content
+    if not is_discarded:
+        values["search_terms"] = build_search_terms(answer.user_id, content)
     return values
 
 
@@ -113,7 +114,7 @@ def finish_turn(turn: Turn, outcome: Outcome) -> tuple[ConversationSchema, Messa
     if answer is None:
         return read_result(user_id, turn.answer.id)
 
-    values: dict[str, Any] = {"revision": revision, "active_answer_id": None}
+    values: dict[str, object] = {"revision": revision, "active_answer_id": None}
     is_last = answer.position == turn.conversation.next_position - 1
     if is_last and answer.content and not answer.is_discarded:
         values["preview"] = build_answer_preview(answer.content)

@@ -1,7 +1,6 @@
 import uuid
 from datetime import date, datetime, timedelta
 from enum import StrEnum
-from typing import Any
 
 from sqlalchemy import BigInteger, ForeignKeyConstraint, Index, Integer, Uuid, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
@@ -92,7 +91,8 @@ class Message(SearchableMixin, OwnedRow):
     is_discarded: Mapped[bool] = mapped_column(default=False)
     error: Mapped[ErrorCode | None]
     citations: Mapped[list[int]] = mapped_column(ARRAY(Integer), default=list)
-    source_chunks: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, default=list)
+    # Each item is a serialized `SourceChunk`.
+    source_chunks: Mapped[list[dict[str, object]]] = mapped_column(JSONB, default=list)
     is_sampled: Mapped[bool] = mapped_column(default=False)
     charged_on: Mapped[date | None]
 

@@ -62,6 +62,7 @@ class _Connection(HTTPConnection):
     response_class = CoalescingResponse
     abort_signal: AbortSignal | None = None
 
+    # Any: the arguments are passed unchanged to the library's method.
     def request(self, *args: Any, **kwargs: Any) -> None:
         with _ownership_lock:
             self.abort_signal = _active_signal.get()
@@ -86,6 +87,7 @@ class _TlsConnectionPool(HTTPSConnectionPool):
 
 
 class StreamingAdapter(HTTPAdapter):
+    # Any: the arguments are passed unchanged to the library's method.
     def init_poolmanager(self, *args: Any, **kwargs: Any) -> None:
         super().init_poolmanager(*args, **kwargs)
         self.poolmanager.pool_classes_by_scheme = {

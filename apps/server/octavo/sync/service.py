@@ -1,7 +1,7 @@
 """Collects the rows that changed after a cursor."""
 
 from collections.abc import Mapping
-from typing import Any
+from typing import cast
 
 from sqlalchemy import ColumnElement, select, union_all
 
@@ -62,7 +62,7 @@ def _find_page_end(cursor: Cursor, latest_revision: int) -> int:
     return db.session.scalar(query) or latest_revision
 
 
-def _load_page(cursor: Cursor, latest_revision: int) -> tuple[dict[str, list[Any]], int]:
+def _load_page(cursor: Cursor, latest_revision: int) -> tuple[dict[str, list[SyncedRow]], int]:
     """Return the changed rows by response field, and the revision that the page ends at."""
     if cursor.revision == latest_revision:
         return {field: [] for field in MODELS_BY_FIELD}, latest_revision
@@ -87,10 +87,10 @@ def collect_changes(user: User, cursor_text: str) -> SyncResponse:
     quota = get_quota(user)
     # Release the connection: signing the URLs of a full page takes far longer than its queries.
     db.session.commit()
-    rows["characters"] = [serialize_character(character) for character in rows["characters"]]
+    characters = list(map(serialize_character, cast(list[Character], rows.pop("characters"))))
     catalog_fingerprint = get_catalog_fingerprint(user.locale)
     if cursor.catalog_fingerprint != catalog_fingerprint:
-        rows["characters"] += list_built_in_characters(user.locale)
+        characters += list_built_in_characters(user.locale)
 
     next_cursor = Cursor(
         user_id=user.id,
@@ -105,6 +105,7 @@ def collect_changes(user: User, cursor_text: str) -> SyncResponse:
             "is_full_sync": is_full_sync,
             "user": user,
             "quota": quota,
+            "characters": characters,
             **rows,
         }
     )

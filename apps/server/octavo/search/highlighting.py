@@ -44,28 +44,31 @@ class Highlighter:
             for start, end in spans
         ]
 
-    def find_ranges(self, text: str) -> list[TextRange]:
+    def find_ranges(self, text: str, shift: int = 0) -> list[TextRange]:
+        """Return the ranges of the matches in `text`, if `shift` UTF-16 units precede it."""
         spans = self.find_spans(text)
         if spans and _count_utf16_units(text) > len(text):
             spans = [
                 (_count_utf16_units(text[:start]), _count_utf16_units(text[:end]))
                 for start, end in spans
             ]
-        return [TextRange(start=start, end=end) for start, end in spans]
+        return [TextRange(start=start + shift, end=end + shift) for start, end in spans]
 
     def find_first_offset(self, text: str) -> int:
         spans = self.find_spans(text, limit=1)
         return spans[0][0] if spans else 0
 
-    def build_snippet(self, text: str) -> str:
-        """Return one line of `text` that starts shortly before the first match."""
+    def build_snippet(self, text: str) -> tuple[str, list[TextRange]]:
+        """Return one line of `text` that starts shortly before the first match, and its ranges."""
         line = normalize_line(text)
         offset = self.find_first_offset(line)
         start = max(0, offset - _CONTEXT_LENGTH)
         if start > 0:
             start = max(start, line.find(" ", start - 1, offset) + 1)
         end = start + SNIPPET_LENGTH
-        return (_ELLIPSIS if start else "") + line[start:end] + (_ELLIPSIS if line[end:] else "")
+        excerpt = line[start:end]
+        prefix, suffix = _ELLIPSIS if start else "", _ELLIPSIS if end < len(line) else ""
+        return prefix + excerpt + suffix, self.find_ranges(excerpt, shift=len(prefix))
 
 
 def normalize_line(text: str) -> str:
@@ -93,7 +96,7 @@ def _is_inside_word(text: str, offset: int) -> bool:
 
 
 def _has_same_offsets(text: str) -> bool:
-    return all(len(fold_character(character)) == 1 for character in set(text))
+    return set(map(len, map(fold_character, set(text)))) == {1}
 
 
 def _count_utf16_units(text: str) -> int:

@@ -103,15 +103,17 @@ def _select_match(result_type: SearchResultType, **columns: _Column) -> _Select:
 def _select_titles(
     result_type: SearchResultType, model: _TitledModel, **columns: _Column
 ) -> _Select:
-    matches = _scan_index(_match_terms(model.search_terms), model.user_id, model.id)
     date = Conversation.updated_at if model is Conversation else model.created_at
+    columns = {"id": model.id, "created_at": date, **columns}
+    matches = _scan_index(
+        _match_terms(model.search_terms),
+        model.user_id,
+        *(column.label(name) for name, column in columns.items()),
+    )
     return (
-        _select_match(result_type, id=model.id, created_at=date, **columns)
-        .join_from(
-            model, matches, (matches.c.user_id == model.user_id) & (matches.c.id == model.id)
-        )
-        .where(model.user_id == _user_id)
-        .order_by(date.desc())
+        _select_match(result_type, **{name: matches.c[name] for name in columns})
+        .where(matches.c.user_id == _user_id)
+        .order_by(matches.c.created_at.desc())
         .limit(RESULT_LIMIT)
     )
 

@@ -51,14 +51,14 @@ def _build_result(match: Match, highlighter: Highlighter) -> SearchResult:
         text = text[offset:]
     elif match.lyrics and highlighter.find_spans(normalize_line(match.lyrics), limit=1):
         text = match.lyrics
-    snippet = highlighter.build_snippet(text)
+    snippet, snippet_highlights = highlighter.build_snippet(text)
     return SearchResult(
         type=match.type,
         id=match.id,
         title=title,
         title_highlights=highlighter.find_ranges(title),
         snippet=snippet,
-        snippet_highlights=highlighter.find_ranges(snippet),
+        snippet_highlights=snippet_highlights,
         message_id=match.message_id,
         page=match.location if match.type is SearchResultType.DOCUMENT else None,
         start_sec=start_sec,

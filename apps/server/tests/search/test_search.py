@@ -179,6 +179,13 @@ def test_snippet_of_a_long_text_shows_the_match(account):
     assert search(account, "puffins")[0]["snippet"].startswith("…Some words. Some words. Puffins")
 
 
+@pytest.mark.parametrize(("match", "query"), [("Puffins", "puffins"), (".", ".")])
+def test_ellipses_of_a_snippet_are_not_highlighted(account, match, query):
+    insert_document(account, ["Some words " * 20 + match + " more words" * 20])
+
+    assert read_highlights(search(account, query)[-1]) == [match]
+
+
 @pytest.mark.parametrize("newer_message_count", [0, RECENT_MESSAGE_COUNT])
 def test_newest_matching_messages_are_returned(account, session, newer_message_count):
     conversation_id = send_message(account, "Hello").conversation_id

@@ -1,5 +1,6 @@
 """Runs parsers of untrusted files in child processes, whose crash or memory use ends with them."""
 
+import errno
 import logging
 import resource
 import signal
@@ -17,8 +18,9 @@ SLOT_TIMEOUT_SECONDS = 30
 _PACKAGE_PARENT_DIRECTORY = Path(__file__).parent.parent
 # Standard output then holds an error code.
 _REFUSAL_EXIT_CODE = 10
+_DISK_FULL_EXIT_CODE = 11
 # The system or the operator ended the process, which is no evidence of a damaged file.
-_INTERRUPTION_EXIT_CODES = {-signal.SIGINT, -signal.SIGKILL, -signal.SIGTERM}
+_INTERRUPTION_EXIT_CODES = {_DISK_FULL_EXIT_CODE, -signal.SIGINT, -signal.SIGKILL, -signal.SIGTERM}
 
 logger = logging.getLogger(__name__)
 
@@ -29,7 +31,9 @@ def run_module(
     """Run `python -m module_name` and capture its output. Raises subprocess.TimeoutExpired."""
     return subprocess.run(
         [sys.executable, "-m", module_name, *arguments],
-        capture_output=True,
+        stdout=subprocess.PIPE,
+        # A parser's warnings are unbounded and can quote the file.
+        stderr=subprocess.DEVNULL,
         timeout=timeout_seconds,
         cwd=_PACKAGE_PARENT_DIRECTORY,
         # The parser needs none of the server's secrets.
@@ -45,13 +49,17 @@ def limit_memory(max_bytes: int) -> None:
 
 
 @contextmanager
-def report_refusal() -> Iterator[None]:
-    """In a child process, pass the code of an ApiError to `Decoder.run` in the parent."""
+def report_errors() -> Iterator[None]:
+    """In a child process, report an ApiError or a full disk to `Decoder.run` in the parent."""
     try:
         yield
     except ApiError as error:
         sys.stdout.write(error.code)
         sys.exit(_REFUSAL_EXIT_CODE)
+    except OSError as error:
+        if error.errno == errno.ENOSPC:
+            sys.exit(_DISK_FULL_EXIT_CODE)
+        raise
 
 
 class Decoder:
@@ -79,7 +87,6 @@ class Decoder:
             return process.stdout
         if process.returncode == _REFUSAL_EXIT_CODE:
             raise ApiError(ErrorCode(process.stdout.decode()))
-        # stderr is not logged, because a decoder's warnings can quote the file.
         logger.warning("%s exited with returncode=%d", self._module_name, process.returncode)
         if process.returncode in _INTERRUPTION_EXIT_CODES:
             raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, retry_after_seconds=2)

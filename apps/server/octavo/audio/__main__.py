@@ -8,7 +8,7 @@ from pathlib import Path
 from octavo.audio.probe import measure_audio_duration
 from octavo.audio.songs import encode_song
 from octavo.audio.speech import encode_chunks, write_chunks
-from octavo.subprocesses import limit_memory, report_refusal
+from octavo.subprocesses import limit_memory, report_errors
 
 # FFmpeg and NumPy map about 230 MB of this before a file is opened.
 MAX_MEMORY_BYTES = 512 * 1024**2
@@ -31,5 +31,5 @@ def run_command(arguments: list[str]) -> object:
 
 if __name__ == "__main__":
     limit_memory(MAX_MEMORY_BYTES)
-    with report_refusal():
+    with report_errors():
         sys.stdout.write(json.dumps(run_command(sys.argv[1:]), default=str))

@@ -13,13 +13,15 @@ TIMEOUT_SECONDS_PER_AUDIO_SECOND = 0.1
 MAX_PROCESS_COUNT = 4
 
 _decoder = Decoder("octavo.audio", MAX_PROCESS_COUNT)
+# With slots of its own, so that a dictation never waits behind large uploads.
+_prober = Decoder("octavo.audio", MAX_PROCESS_COUNT)
 _split_audio_adapter = TypeAdapter(SplitAudio)
 _summary_adapter = TypeAdapter(AudioSummary)
 
 
 def measure_duration(path: Path) -> float:
     """Return the seconds of audio in a file, from its packets and without decoding them."""
-    return float(_run_command("measure", path, audio_duration_sec=0))
+    return float(_prober.run("measure", path, timeout_seconds=BASE_TIMEOUT_SECONDS))
 
 
 def split_speech(

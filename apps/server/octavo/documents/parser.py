@@ -49,7 +49,6 @@ def _run_parser(arguments: list[str], timeout_seconds: float) -> bytes:
     if result.returncode == ExitCode.TOO_LONG:
         raise ApiError(ErrorCode.PDF_TOO_MANY_PAGES, details={"maxPageCount": MAX_PAGE_COUNT})
     if result.returncode != 0:
-        # stderr is not logged, because parser warnings can quote the document.
         logger.warning("The PDF parser exited with returncode=%d", result.returncode)
         raise ApiError(ErrorCode.FILE_DAMAGED)
     return result.stdout

@@ -8,7 +8,7 @@ import sys
 from pathlib import Path
 
 from octavo.media.images import decode_image, encode_jpeg
-from octavo.subprocesses import limit_memory, report_refusal
+from octavo.subprocesses import limit_memory, report_errors
 
 MAX_MEMORY_BYTES = 2 * 1024**3
 MAX_PHOTO_EDGE_PIXELS = 2048
@@ -16,6 +16,6 @@ MAX_PHOTO_EDGE_PIXELS = 2048
 
 if __name__ == "__main__":
     limit_memory(MAX_MEMORY_BYTES)
-    with report_refusal():
+    with report_errors():
         image = decode_image(Path(sys.argv[1]), MAX_PHOTO_EDGE_PIXELS)
         Path(sys.argv[2]).write_bytes(encode_jpeg(image))

@@ -8,7 +8,7 @@ from pathlib import Path
 
 from octavo.audio.container import open_container
 from octavo.errors import ApiError, ErrorCode
-from octavo.subprocesses import limit_memory, report_refusal
+from octavo.subprocesses import limit_memory, report_errors
 
 MAX_MEMORY_BYTES = 2 * 1024**3
 # The first frame of a generated clip is often a fade from black.
@@ -40,5 +40,5 @@ def decode_video(path: Path, poster_path: Path) -> float:
 
 if __name__ == "__main__":
     limit_memory(MAX_MEMORY_BYTES)
-    with report_refusal():
+    with report_errors():
         sys.stdout.write(str(decode_video(Path(sys.argv[1]), Path(sys.argv[2]))))

@@ -1,4 +1,5 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 
 import type { Quota, QuotaType, User } from '../api';
 import { changesReceived } from './changes';
@@ -17,8 +18,12 @@ export const accountSlice = createSlice({
   extraReducers: builder => {
     builder.addCase(changesReceived, (state, { payload: { user, quota } }) => {
       if (user && state.user && user.revision < state.user.revision) return;
-      state.user = user ?? state.user;
-      state.quota = quota ?? state.quota;
+      const previous = original(state) ?? state;
+      // Every sync repeats both. Equal values keep their identity, so nothing is rendered or stored.
+      return copyWithStructuralSharing(previous, {
+        user: user ?? previous.user,
+        quota: quota ?? previous.quota,
+      });
     });
   },
   selectors: {

@@ -9,6 +9,7 @@ import {
   selectSyncCursor,
   syncNow,
 } from '.';
+import { hasPersistedChange } from './persistence';
 
 function listTitles(store) {
   return selectConversations(store.getState()).map(({ title }) => title);
@@ -20,6 +21,15 @@ function buildTombstone(revision) {
 
 describe('changesReceived', () => {
   const stored = buildConversation({ title: 'Stored', revision: 5 });
+
+  test('leaves nothing to store after a sync without changes', () => {
+    const { store } = createTestStore({ data: { conversations: [stored] } });
+    const previousState = store.getState();
+
+    store.dispatch(changesReceived(JSON.parse(JSON.stringify(buildSyncPage()))));
+
+    expect(hasPersistedChange(store.getState(), previousState)).toBe(false);
+  });
 
   test('keeps a row against an older revision', () => {
     const { store } = createTestStore({ data: { conversations: [stored] } });

@@ -24,9 +24,11 @@ export const syncSlice = createSlice({
     },
   },
   extraReducers: builder => {
-    builder.addCase(changesReceived, (state, { payload: { cursor } }) =>
-      cursor === undefined ? state : { ...state, cursor, errorCode: null }
-    );
+    builder.addCase(changesReceived, (state, { payload: { cursor } }) => {
+      if (cursor === undefined) return;
+      state.cursor = cursor;
+      state.errorCode = null;
+    });
   },
   selectors: {
     selectSyncCursor: state => state.cursor,

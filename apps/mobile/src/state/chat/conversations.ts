@@ -1,4 +1,5 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import { api, hasErrorCode, type Conversation, type UpdateConversationRequest } from '../../api';
 import { changesReceived } from '../changes';
@@ -40,16 +41,22 @@ function createLocalConversation(
   };
 }
 
+/** Keeps its result while a thread changes otherwise, so that no list of chats renders again. */
+const selectFirstUnsentMessages = createSelector(
+  [(state: RootState) => state.threads],
+  threads => Object.values(threads).flatMap(thread => thread.unsentMessages.slice(0, 1)),
+  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } }
+);
+
 /** Stands in for each conversation whose first message was never sent, so that it can be retried. */
 export const selectLocalConversations = createSelector(
   [
-    (state: RootState) => state.threads,
+    selectFirstUnsentMessages,
     (state: RootState) => state.conversations.entities,
     selectDefaultCharacter,
   ],
-  (threads, conversationsById, defaultCharacter) =>
-    Object.values(threads)
-      .flatMap(thread => thread.unsentMessages.slice(0, 1))
+  (unsentMessages, conversationsById, defaultCharacter) =>
+    unsentMessages
       .filter(message => !conversationsById[message.conversationId])
       .map(message => createLocalConversation(message, defaultCharacter?.id))
 );

@@ -8,6 +8,7 @@ import regex
 
 # Longer tokens are hashes or encoded data. Truncation keeps them within PostgreSQL's key limits.
 MAX_TOKEN_LENGTH = 40
+_CACHED_CHARACTER_COUNT = 65_536
 
 # Scripts that are indexed as character bigrams: those without spaces between words, and Hangul,
 # whose particles attach to the word.
@@ -62,7 +63,7 @@ _CHARACTER_VARIANTS = {
 }
 
 
-@lru_cache(maxsize=65_536)
+@lru_cache(maxsize=_CACHED_CHARACTER_COUNT)
 def fold_character(character: str) -> str:
     """Return `character` without case and accents, as zero or more characters."""
     if character.isdecimal():
@@ -72,6 +73,19 @@ def fold_character(character: str) -> str:
     decomposed = unicodedata.normalize("NFKD", character).casefold()
     unaccented = _OPTIONAL_MARK.sub("", decomposed).translate(_CHARACTER_VARIANTS)
     return unicodedata.normalize("NFC", unaccented)
+
+
+class _FoldingTable(dict[int, str]):
+    """`fold_character` as a table for `str.translate`, which is twice as fast as calling it."""
+
+    def __missing__(self, code_point: int) -> str:
+        folded = fold_character(chr(code_point))
+        if len(self) < _CACHED_CHARACTER_COUNT:
+            self[code_point] = folded
+        return folded
+
+
+_folding_table = _FoldingTable()
 
 
 def fold_text(text: str) -> str:
@@ -85,7 +99,10 @@ def fold_text(text: str) -> str:
 
 
 def _fold_run(run: re.Match[str]) -> str:
-    return "".join(map(fold_character, _HALF_WIDTH_VOICED_KANA.sub(_compose_kana, run[0])))
+    text = run[0]
+    if "ﾞ" in text or "ﾟ" in text:
+        text = _HALF_WIDTH_VOICED_KANA.sub(_compose_kana, text)
+    return text.translate(_folding_table)
 
 
 def _compose_kana(pair: re.Match[str]) -> str:

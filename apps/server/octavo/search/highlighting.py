@@ -4,7 +4,7 @@ import re
 import unicodedata
 from bisect import bisect_left, bisect_right
 from collections.abc import Iterable
-from itertools import accumulate
+from itertools import accumulate, takewhile
 
 from octavo.search.schemas import TextRange
 from octavo.search_terms import Phrase
@@ -32,10 +32,12 @@ class Highlighter:
                 spans.append((start, end))
                 if len(spans) == limit:
                     break
-        if not spans or folded_text == text.lower() or _has_same_offsets(text):
+        if not spans or folded_text == text.lower():
             return spans
         # Folding changes lengths: "ß" becomes "ss", and an Arabic vowel mark disappears.
-        folded_ends = list(accumulate(map(len, map(fold_character, text))))
+        all_ends = accumulate(map(len, map(fold_character, text)))
+        last_end = spans[-1][1]
+        folded_ends = list(takewhile(lambda end: end <= last_end, all_ends))
         return [
             (
                 bisect_right(folded_ends, start),
@@ -93,10 +95,6 @@ def _build_phrase_pattern(phrase: Phrase) -> str:
 
 def _is_inside_word(text: str, offset: int) -> bool:
     return offset > 0 and is_word(text[offset - 1]) and is_word(text[offset])
-
-
-def _has_same_offsets(text: str) -> bool:
-    return set(map(len, map(fold_character, set(text)))) == {1}
 
 
 def _count_utf16_units(text: str) -> int:

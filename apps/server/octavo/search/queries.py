@@ -10,7 +10,6 @@ from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
-    CompoundSelect,
     Enum,
     Select,
     SQLColumnExpression,
@@ -118,52 +117,60 @@ def _select_titles(
     )
 
 
-def _select_message_ids() -> CompoundSelect[UUID]:
+def _select_matching_messages() -> Subquery:
     """The GIN index returns matches in no useful order, so all of them are read and sorted.
 
     A term that has very many of them usually fills the limit from the recent messages alone, and
     PostgreSQL then skips the second half of the union.
     """
+    # Selected here and not by a later join: if the statistics underestimate the account, the
+    # planner runs that join over all of its messages.
+    columns = (
+        Message.user_id,
+        Message.id,
+        Message.conversation_id,
+        Message.created_at,
+        Message.role,
+        Message.content,
+    )
     recent = (
-        select(Message.id, Message.created_at, Message.search_terms)
+        select(*columns, Message.search_terms)
         .where(Message.user_id == _user_id)
         .order_by(Message.created_at.desc())
         .limit(RECENT_MESSAGE_COUNT)
         .subquery()
     )
-    recent_ids = (
-        select(recent.c.id)
+    recent_matches = (
+        select(*(recent.c[column.key] for column in columns))
         .where(_match_terms(recent.c.search_terms))
         .order_by(recent.c.created_at.desc())
         .limit(RESULT_LIMIT)
         .cte()
     )
-    is_filled = select(func.count()).select_from(recent_ids).scalar_subquery() == RESULT_LIMIT
-    matches = _scan_index(
-        _match_terms(Message.search_terms), Message.user_id, Message.id, Message.created_at
-    )
+    is_filled = select(func.count()).select_from(recent_matches).scalar_subquery() == RESULT_LIMIT
+    all_matches = _scan_index(_match_terms(Message.search_terms), *columns)
     return union_all(
-        select(recent_ids.c.id).where(is_filled),
-        select(matches.c.id)
-        .where(~is_filled, matches.c.user_id == _user_id)
-        .order_by(matches.c.created_at.desc())
+        select(recent_matches).where(is_filled),
+        select(all_matches)
+        .where(~is_filled, all_matches.c.user_id == _user_id)
+        .order_by(all_matches.c.created_at.desc())
         .limit(RESULT_LIMIT),
-    )
+    ).subquery()
 
 
 def _select_messages() -> _Select:
-    return (
-        _select_match(
-            SearchResultType.CONVERSATION,
-            id=Conversation.id,
-            title=Conversation.title,
-            created_at=Message.created_at,
-            text=Message.content,
-            message_id=Message.id,
-            role=Message.role,
-        )
-        .join_from(Message, Conversation)
-        .where(Message.user_id == _user_id, Message.id.in_(_select_message_ids()))
+    messages = _select_matching_messages()
+    title = select(Conversation.title).where(
+        Conversation.user_id == _user_id, Conversation.id == messages.c.conversation_id
+    )
+    return _select_match(
+        SearchResultType.CONVERSATION,
+        id=messages.c.conversation_id,
+        title=title.scalar_subquery(),
+        created_at=messages.c.created_at,
+        text=messages.c.content,
+        message_id=messages.c.id,
+        role=messages.c.role,
     )
 
 

@@ -122,6 +122,19 @@ test('a draft survives leaving the screen', async () => {
   expect(screen.getByTestId('composer-input')).toHaveDisplayValue('Half a thought');
 });
 
+test('a dictation ends, and keeps its text, when another screen covers the chat', async () => {
+  const { server } = await renderChat();
+  server.respond('POST /dictations', { text: 'Why is it blue?' });
+  fireEvent.press(screen.getByTestId('composer-dictate'));
+  await screen.findByTestId('dictation-bar');
+
+  fireEvent.press(screen.getByTestId('header-title'));
+
+  expect(
+    await screen.findByDisplayValue('Why is it blue?', { includeHiddenElements: true })
+  ).toBeOnTheScreen();
+});
+
 test('Retry loads a thread that failed to load', async () => {
   const testStore = createChatStore();
   testStore.server.respond(

@@ -1,6 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -38,6 +39,9 @@ export function DictationBar({ dictation }: { dictation: Dictation }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const { level, durationSec, stop } = dictation.recording;
+  const navigation = useNavigation();
+  // The microphone must not stay on under a screen that hides this bar.
+  useEffect(() => navigation.addListener('blur', () => void stop()), [navigation, stop]);
   const [meter, setMeter] = useState({
     durationSec: 0,
     levels: Array<number>(LEVEL_COUNT).fill(0),

@@ -29,7 +29,7 @@ function renderDictation(...responses: unknown[]) {
   return { result, onText, dictate, listSentIds };
 }
 
-it('repeats the ID of a dictation whose response was lost', async () => {
+test('repeats the ID of a dictation whose response was lost', async () => {
   const { result, onText, dictate, listSentIds } = renderDictation(NETWORK_FAILURE, { text: 'Hi' });
   await dictate();
 
@@ -40,7 +40,7 @@ it('repeats the ID of a dictation whose response was lost', async () => {
   expect(listSentIds()).toEqual([expect.any(String), firstId]);
 });
 
-it('gives each recording its own ID', async () => {
+test('gives each recording its own ID', async () => {
   const { dictate, listSentIds } = renderDictation({ text: 'Hi' });
 
   await dictate();

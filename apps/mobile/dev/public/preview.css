@@ -29,6 +29,15 @@ body {
   font-synthesis-weight: none;
 }
 
+/*
+ * On a phone, a screen keeps its layout below the next screen of the stack. With `display: none`,
+ * a FlashList measures its rows as empty and mounts all of them.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* A phone's scroll indicators take no width. */
 * {
   scrollbar-width: none;

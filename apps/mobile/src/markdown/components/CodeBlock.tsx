@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
   },
   language: { flexShrink: 1 },
-  copyButton: { flexDirection: 'row', alignItems: 'center', gap: 6, marginVertical: -spacing.xs },
+  copyButton: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   content: { paddingHorizontal: 14, paddingVertical: spacing.md },
   code: { writingDirection: 'ltr' },
 });

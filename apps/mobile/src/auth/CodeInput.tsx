@@ -31,9 +31,7 @@ export function CodeInput({ code, hasError, onChange }: CodeInputProps) {
               { backgroundColor: colors.surface, borderColor: getBorderColor(index) },
             ]}
           >
-            <Text variant="heading" maxFontSizeMultiplier={1.6}>
-              {code[index]}
-            </Text>
+            <Text variant="heading">{code[index]}</Text>
           </View>
         ))}
       </LeftToRightRow>

@@ -2,13 +2,14 @@ import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Badge, Button, Card, spacing, Text } from '../design';
+import { Avatar, Badge, Button, Card, spacing, Text, useHasLargeText } from '../design';
 import { APP_NAME, useFormatters } from '../i18n';
 import { selectUser, useAppSelector } from '../state';
 
 /** The signed-in address and the state of its subscription. */
 export function AccountCard({ onGetPro }: { onGetPro: () => void }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { formatDate } = useFormatters();
   const user = useAppSelector(selectUser);
   if (!user) return null;
@@ -23,8 +24,8 @@ export function AccountCard({ onGetPro }: { onGetPro: () => void }) {
 
   return (
     <Card testID="account-card" style={styles.card}>
-      <Avatar icon={User} gradient="sky" />
-      <View style={styles.texts}>
+      {!hasLargeText && <Avatar icon={User} gradient="sky" />}
+      <View style={[styles.texts, hasLargeText && styles.fullWidth]}>
         <Text font="semibold" numberOfLines={1} hasOwnDirection ellipsizeMode="middle">
           {email ?? APP_NAME}
         </Text>
@@ -49,4 +50,5 @@ export function AccountCard({ onGetPro }: { onGetPro: () => void }) {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1, minWidth: '45%' },
+  fullWidth: { minWidth: '100%' },
 });

@@ -1,7 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { applyOpacity, Badge, radii, spacing, Text, Touchable, useTheme } from '../design';
+import {
+  applyOpacity,
+  Badge,
+  radii,
+  spacing,
+  Text,
+  Touchable,
+  useHasLargeText,
+  useTheme,
+} from '../design';
 import { useFormatters } from '../i18n';
 import type { Plan } from '../native';
 
@@ -19,6 +28,7 @@ interface PlanOptionProps {
 export function PlanOption({ plan, monthlyPrice, isSelected, ...props }: PlanOptionProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { formatCurrency, formatPercent } = useFormatters();
   const isYearly = plan.period === 'year';
   const pricePerMonth = isYearly ? plan.price / MONTHS_PER_YEAR : plan.price;
@@ -49,7 +59,7 @@ export function PlanOption({ plan, monthlyPrice, isSelected, ...props }: PlanOpt
       {savedFraction >= 0.01 && (
         <Badge
           label={t('billing.saving', { percent: formatPercent(savedFraction) })}
-          style={styles.badge}
+          style={hasLargeText ? styles.innerBadge : styles.badge}
         />
       )}
     </Touchable>
@@ -66,4 +76,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   badge: { position: 'absolute', top: -9, end: spacing.md },
+  innerBadge: { alignSelf: 'flex-start', marginTop: spacing.sm },
 });

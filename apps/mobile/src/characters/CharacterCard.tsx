@@ -9,6 +9,7 @@ import {
   spacing,
   Text,
   Touchable,
+  useHasLargeText,
   useIsCompact,
   useTheme,
 } from '../design';
@@ -22,13 +23,15 @@ interface CharacterCardProps {
 export function CharacterCard({ character, onPress }: CharacterCardProps) {
   const { colors } = useTheme();
   const isCompact = useIsCompact();
+  const hasLargeText = useHasLargeText();
+  const isRow = isCompact && !hasLargeText;
   const [, tint] = avatarGradients[character.avatarColor];
   return (
     <Touchable
       testID="character-card"
       style={[
         styles.card,
-        isCompact && styles.compactCard,
+        isRow && styles.compactCard,
         { backgroundColor: colors.surface, borderColor: colors.border },
       ]}
       onPress={onPress}
@@ -40,7 +43,7 @@ export function CharacterCard({ character, onPress }: CharacterCardProps) {
         style={StyleSheet.absoluteFill}
       />
       <CharacterAvatar character={character} size={isCompact ? 52 : 68} />
-      <View style={[styles.texts, isCompact && styles.compactTexts]}>
+      <View style={[styles.texts, isRow && styles.compactTexts]}>
         <Text font="bold" numberOfLines={2} hasOwnDirection>
           {character.name}
         </Text>

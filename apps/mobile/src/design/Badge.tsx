@@ -5,16 +5,20 @@ import { Text } from './Text';
 import { useTheme } from './theme';
 import { radii, spacing } from './tokens';
 
+const ON_ICON_MAX_SCALE = 1.4;
+
 interface BadgeProps {
   label: string;
   icon?: IconComponent;
   /** `overlay` is for badges on pictures. */
   variant?: 'accent' | 'overlay';
+  /** For a badge on the corner of an icon, which does not grow with the text size. */
+  isOnIcon?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
 
-export function Badge({ label, icon, variant = 'accent', style, testID }: BadgeProps) {
+export function Badge({ label, icon, variant = 'accent', isOnIcon, style, testID }: BadgeProps) {
   const { colors } = useTheme();
   const isOverlay = variant === 'overlay';
   const color = isOverlay ? 'onMedia' : 'onAccent';
@@ -28,7 +32,12 @@ export function Badge({ label, icon, variant = 'accent', style, testID }: BadgeP
       ]}
     >
       {icon && <Icon icon={icon} size={11} color={color} />}
-      <Text variant="label" color={color} maxFontSizeMultiplier={1.4} style={styles.label}>
+      <Text
+        variant="label"
+        color={color}
+        maxFontSizeMultiplier={isOnIcon ? ON_ICON_MAX_SCALE : undefined}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

@@ -7,6 +7,7 @@ import { Text } from './Text';
 import { useTheme } from './theme';
 import { radii, spacing } from './tokens';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useHasLargeText } from './windowSize';
 
 const VARIANTS = {
   primary: { content: 'onAccent', fill: 'accent', border: null },
@@ -22,6 +23,7 @@ const VARIANTS = {
 
 export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
+  /** A large button hides it with large text, when the label needs its width. */
   icon?: IconComponent;
   variant?: keyof typeof VARIANTS;
   /** `small` is a pill as wide as its label. */
@@ -40,6 +42,7 @@ export function Button({
   ...props
 }: ButtonProps) {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { content, fill, border } = VARIANTS[variant];
   const isSmall = size === 'small';
   return (
@@ -60,7 +63,9 @@ export function Button({
         ]}
       >
         {isLoading && <Spinner color={content} />}
-        {icon && !isLoading && <Icon icon={icon} size={isSmall ? 16 : 20} color={content} />}
+        {icon && !isLoading && (isSmall || !hasLargeText) && (
+          <Icon icon={icon} size={isSmall ? 16 : 20} color={content} />
+        )}
         <Text
           variant={isSmall ? 'secondary' : 'body'}
           font={!isSmall && fill ? 'bold' : 'semibold'}

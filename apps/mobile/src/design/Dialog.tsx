@@ -9,6 +9,7 @@ import { useDismissalHandler } from './modalLifecycle';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { durationsMs, radii, spacing } from './tokens';
+import { useHasLargeText } from './windowSize';
 
 export interface DialogProps {
   isVisible: boolean;
@@ -37,6 +38,7 @@ export function Dialog({
 }: DialogProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   // The library treats a duration of 0 as its default.
   const duration = useReducedMotion() ? 1 : durationsMs.fast;
   const handleDismissal = useDismissalHandler(onClosed);
@@ -63,7 +65,10 @@ export function Dialog({
           style={[styles.panel, { backgroundColor: colors.surface, borderColor: colors.border }]}
           onAccessibilityEscape={onClose}
         >
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, hasLargeText && styles.wideContent]}
+          >
             <Text role="heading" variant="heading">
               {title}
             </Text>
@@ -101,5 +106,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
   },
   content: { gap: spacing.md, padding: spacing.xl },
+  wideContent: { paddingHorizontal: spacing.lg },
   buttons: { gap: spacing.sm, marginTop: spacing.sm },
 });

@@ -1,13 +1,14 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BottomBar } from './BottomBar';
 import { spacing } from './tokens';
+import { useIsShort } from './windowSize';
 
 interface FormScrollViewProps {
-  /** Shown in a `BottomBar` that stays above the keyboard. */
+  /** Shown in a `BottomBar` that stays above the keyboard, or after the form if it needs the height. */
   footer?: ReactNode;
   /** The height of the tab bar below the form, on tab screens. */
   tabBarHeight?: number;
@@ -25,20 +26,22 @@ export function FormScrollView({
   testID,
 }: FormScrollViewProps) {
   const insets = useSafeAreaInsets();
+  const isShort = useIsShort();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <>
       <KeyboardAwareScrollView
         testID={testID}
-        bottomOffset={footerHeight + spacing.xl}
+        bottomOffset={(isShort ? 0 : footerHeight) + spacing.xl}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         style={styles.scroll}
         contentContainerStyle={[styles.content, contentStyle]}
       >
         {children}
+        {footer && isShort && <View style={styles.inlineFooter}>{footer}</View>}
       </KeyboardAwareScrollView>
-      {footer && (
+      {footer && !isShort && (
         <KeyboardStickyView offset={{ opened: tabBarHeight ?? insets.bottom }}>
           <BottomBar onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
             {footer}
@@ -58,4 +61,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: spacing.lg,
   },
+  inlineFooter: { gap: spacing.sm },
 });

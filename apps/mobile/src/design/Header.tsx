@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BackButton } from './BackButton';
+import { Button, type ButtonProps } from './Button';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { spacing } from './tokens';
 import { Touchable } from './Touchable';
-import { useHasLargeText, useIsCompact } from './windowWidth';
+import { useHasLargeText, useIsCompact } from './windowSize';
 
 interface HeaderProps {
   title: string;
@@ -17,7 +18,9 @@ interface HeaderProps {
   leading?: ReactNode;
   onTitlePress?: () => void;
   hasBorder?: boolean;
-  /** The actions at the end of the header. */
+  /** A labeled button at the end. With large text it moves below a title that needs the row. */
+  action?: ButtonProps;
+  /** The icon buttons at the end of the header. */
   children?: ReactNode;
 }
 
@@ -28,34 +31,29 @@ export function Header({
   leading,
   onTitlePress,
   hasBorder,
+  action,
   children,
 }: HeaderProps) {
   const { colors } = useTheme();
   const isCompact = useIsCompact();
   const hasLargeText = useHasLargeText();
-  const identityStyle = [styles.identity, hasLargeText && styles.halfWidth];
+  const isWrappable = hasLargeText && action !== undefined;
+  const identityStyle = [styles.identity, isWrappable ? styles.titleWidth : styles.fill];
   const largeVariant = leading || isCompact ? 'heading' : 'title';
   const identity = (
     <>
-      {leading}
+      {!(hasLargeText && onBack) && leading}
       <View style={styles.titles}>
         <Text
           role="heading"
           variant={onBack ? 'subheading' : largeVariant}
           numberOfLines={subtitle ? 1 : 2}
           hasOwnDirection
-          maxFontSizeMultiplier={1.5}
         >
           {title}
         </Text>
         {subtitle ? (
-          <Text
-            variant="caption"
-            color="textMuted"
-            numberOfLines={1}
-            hasOwnDirection
-            maxFontSizeMultiplier={1.5}
-          >
+          <Text variant="caption" color="textMuted" numberOfLines={1} hasOwnDirection>
             {subtitle}
           </Text>
         ) : null}
@@ -67,7 +65,7 @@ export function Header({
       style={[
         styles.header,
         onBack ? styles.compact : styles.large,
-        hasLargeText && styles.wrappable,
+        isWrappable && styles.wrappable,
         hasBorder && { borderBottomWidth: 1, borderColor: colors.border },
       ]}
     >
@@ -80,6 +78,7 @@ export function Header({
         <View style={identityStyle}>{identity}</View>
       )}
       {children}
+      {action && <Button size="small" {...action} />}
     </View>
   );
 }
@@ -88,9 +87,10 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   large: { minHeight: 64, paddingStart: spacing.screen, paddingEnd: spacing.screen - 2 },
   compact: { minHeight: 54, paddingStart: spacing.xs, paddingEnd: spacing.md },
-  identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
-  // A labeled action moves below the title when it would leave the title less than half the row.
+  fill: { flex: 1 },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   wrappable: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-end' },
-  halfWidth: { minWidth: '50%' },
+  // The back button takes the rest of the narrowest window.
+  titleWidth: { flexGrow: 1, maxWidth: '84%' },
   titles: { flexShrink: 1, paddingVertical: spacing.xs },
 });

@@ -6,7 +6,7 @@ import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { spacing } from './tokens';
 import { Touchable, type TouchableProps } from './Touchable';
-import { useHasLargeText } from './windowWidth';
+import { useHasLargeText } from './windowSize';
 
 export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
@@ -46,13 +46,14 @@ export function ListRow({
   const hasLargeText = useHasLargeText();
   // A title that is never truncated moves the value to the next line before it breaks a word.
   const isValueWrappable = Boolean(value) && (numberOfLines === undefined || hasLargeText);
+  // A control moves below a title and a subtitle that are never truncated.
+  const isStacked = hasLargeText && Boolean(subtitle && trailing) && numberOfLines === undefined;
+  const contentStyle = [styles.content, isStacked && styles.fullWidth];
   const content = (
     <>
       {/* Large text needs the width of a decorative picture in the fullest rows. */}
       {!(hasLargeText && subtitle && trailing) && leading}
-      {icon && !(hasLargeText && hasChevron) && (
-        <Icon icon={icon} color={isDestructive ? 'danger' : 'textMuted'} />
-      )}
+      {icon && !hasLargeText && <Icon icon={icon} color={isDestructive ? 'danger' : 'textMuted'} />}
       <View style={[styles.textsAndValue, isValueWrappable && styles.wrappable]}>
         <View style={isValueWrappable ? styles.wrappableTexts : styles.texts}>
           <Text
@@ -85,13 +86,13 @@ export function ListRow({
     </>
   );
   return (
-    <View style={[styles.row, style]}>
+    <View style={[styles.row, isStacked && styles.stackedRow, style]}>
       {props.onPress ? (
-        <Touchable style={styles.content} {...props}>
+        <Touchable style={contentStyle} {...props}>
           {content}
         </Touchable>
       ) : (
-        <View testID={props.testID} style={styles.content}>
+        <View testID={props.testID} style={contentStyle}>
           {content}
         </View>
       )}
@@ -115,4 +116,6 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   wrappableTexts: { flexGrow: 1, maxWidth: '100%' },
   value: { maxWidth: '100%' },
+  stackedRow: { flexWrap: 'wrap', rowGap: 0, paddingBottom: spacing.xs },
+  fullWidth: { minWidth: '100%' },
 });

@@ -4,6 +4,7 @@ import { Text } from './Text';
 import { useTheme } from './theme';
 import { radii, spacing } from './tokens';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './windowSize';
 
 interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
@@ -20,6 +21,7 @@ export function SegmentedControl<Value extends string | number>({
   testID = 'segment',
 }: SegmentedControlProps<Value>) {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   return (
     <View role="tablist" style={[styles.track, { backgroundColor: colors.surfaceRaised }]}>
       {options.map(option => {
@@ -30,7 +32,7 @@ export function SegmentedControl<Value extends string | number>({
             testID={`${testID}-${option.value}`}
             role="tab"
             aria-selected={isSelected}
-            style={styles.target}
+            style={[styles.target, hasLargeText ? styles.labelWidth : styles.equalWidth]}
             onPress={() => onChange(option.value)}
           >
             <View style={[styles.segment, isSelected && { backgroundColor: colors.background }]}>
@@ -39,7 +41,6 @@ export function SegmentedControl<Value extends string | number>({
                 font="semibold"
                 color={isSelected ? 'text' : 'textMuted'}
                 isCentered
-                maxFontSizeMultiplier={1.5}
               >
                 {option.label}
               </Text>
@@ -54,12 +55,15 @@ export function SegmentedControl<Value extends string | number>({
 const SEGMENT_INSET = 3;
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: radii.control },
-  target: { flex: 1, padding: SEGMENT_INSET },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radii.control },
+  target: { padding: SEGMENT_INSET },
+  equalWidth: { flex: 1 },
+  labelWidth: { flexGrow: 1, maxWidth: '100%' },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    padding: spacing.xs,
+    paddingHorizontal: 2,
+    paddingVertical: spacing.xs,
     borderRadius: radii.control - SEGMENT_INSET,
   },
 });

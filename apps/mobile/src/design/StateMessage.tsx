@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonProps } from './Button';
 import { Text } from './Text';
@@ -16,7 +16,7 @@ export interface StateMessageProps {
   testID?: string;
 }
 
-/** The centred layout that empty and error states share. */
+/** The centred layout that empty and error states share. It scrolls when large text overflows. */
 export function StateMessage({
   illustration,
   message,
@@ -27,7 +27,12 @@ export function StateMessage({
 }: StateMessageProps) {
   useAnnouncement(isAnnounced ? message : null);
   return (
-    <View testID={testID} style={styles.container}>
+    <ScrollView
+      testID={testID}
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.container}
+    >
       {illustration}
       <View style={styles.texts}>
         <Text font="semibold" color="textSecondary" isCentered>
@@ -40,7 +45,7 @@ export function StateMessage({
         ) : null}
       </View>
       {action && <Button testID={testID && `${testID}-action`} size="small" {...action} />}
-    </View>
+    </ScrollView>
   );
 }
 
@@ -50,7 +55,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,
-    padding: spacing.xl,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.xl,
   },
   texts: { alignSelf: 'stretch', gap: spacing.xs },
 });

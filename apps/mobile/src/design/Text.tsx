@@ -8,8 +8,13 @@ import { fonts, typography, type FontName, type TextVariant } from './tokens';
 /** Arabic, the Indic scripts and Thai. Letter spacing breaks their joins, and tight lines clip them. */
 const JOINED_SCRIPT_PATTERN = /[\u0600-\u0E7F]/;
 const JOINED_SCRIPT_LINE_SPACING = 1.5;
-/** Headings are large already. At twice their size, long words would not fit on a line. */
-const HEADING_MAX_SCALE = 1.5;
+const SOFT_HYPHEN = '\u00AD';
+
+/** A heading grows by as many points as body text, so it stays larger and its words still fit. */
+function getMaxMultiplier(fontSize: number, fontScale: number): number | undefined {
+  if (fontSize < typography.heading.fontSize || fontScale <= 1) return undefined;
+  return 1 + ((fontScale - 1) * typography.body.fontSize) / fontSize;
+}
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -37,15 +42,15 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const { colors, isRtl } = useTheme();
-  const hasJoinedScript =
-    typeof props.children === 'string' && JOINED_SCRIPT_PATTERN.test(props.children);
+  const { colors, isRtl, fontScale } = useTheme();
+  const content = typeof props.children === 'string' ? props.children : '';
+  const hasJoinedScript = JOINED_SCRIPT_PATTERN.test(content);
   const { fontSize, lineHeight } = typography[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={
-        fontSize >= typography.heading.fontSize ? HEADING_MAX_SCALE : undefined
-      }
+      maxFontSizeMultiplier={getMaxMultiplier(fontSize, fontScale)}
+      // Android ignores soft hyphens while hyphenation is off.
+      android_hyphenationFrequency={content.includes(SOFT_HYPHEN) ? 'normal' : undefined}
       style={[
         typography[variant],
         { color: colors[color] },

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CharacterCounter } from './CharacterCounter';
 import { ErrorText } from './ErrorText';
@@ -8,7 +8,7 @@ import { Input, type InputProps } from './Input';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { MIN_TOUCH_SIZE, radii, spacing } from './tokens';
-import { useHasLargeText } from './windowWidth';
+import { useHasLargeText } from './windowSize';
 
 const MULTILINE_MIN_HEIGHT = 100;
 
@@ -29,6 +29,7 @@ export function TextField({
   label,
   isLabelHidden = false,
   maxCodePoints,
+  placeholder,
   error,
   icon,
   footer,
@@ -37,16 +38,17 @@ export function TextField({
   onBlur,
   ...props
 }: TextFieldProps) {
-  const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { colors, fontScale } = useTheme();
+  const hasLargeText = useHasLargeText();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.accent : colors.border;
   const counter = maxCodePoints !== undefined && (
     <CharacterCounter text={props.value} maxCodePoints={maxCodePoints} />
   );
   // Large text moves the counter to a line of its own.
-  const fillStyle = useHasLargeText() ? styles.fullWidth : styles.fill;
+  const fillStyle = hasLargeText ? styles.fullWidth : styles.fill;
   const innerCounter = isLabelHidden && counter;
+  const errorText = error ? <ErrorText message={error} /> : null;
   return (
     <View style={styles.field}>
       {!isLabelHidden && (
@@ -57,6 +59,13 @@ export function TextField({
           {counter}
         </View>
       )}
+      {/* The frame would cut a large placeholder, and push the error out of view. */}
+      {hasLargeText && placeholder ? (
+        <Text variant="secondary" color="textMuted">
+          {placeholder}
+        </Text>
+      ) : null}
+      {hasLargeText && errorText}
       <View
         style={[
           styles.frame,
@@ -68,9 +77,10 @@ export function TextField({
         ]}
       >
         <View style={styles.row}>
-          {icon && <Icon icon={icon} color="textMuted" />}
+          {icon && !hasLargeText && <Icon icon={icon} color="textMuted" />}
           <Input
             aria-label={label}
+            placeholder={hasLargeText ? undefined : placeholder}
             style={[
               styles.input,
               props.multiline && [
@@ -97,7 +107,7 @@ export function TextField({
           </View>
         )}
       </View>
-      {error ? <ErrorText message={error} /> : null}
+      {!hasLargeText && errorText}
     </View>
   );
 }

@@ -23,6 +23,8 @@ const DURATION_WITH_ACTION_MS = 6000;
 const DURATION_WITH_SCREEN_READER_MS = 30_000;
 /** Clears the tab bar with the Generate button, the chat composer and the viewer's actions. */
 const BOTTOM_OFFSET = 164;
+/** The action moves below a message that would be narrower. */
+const MIN_MESSAGE_WIDTH = 140;
 
 interface ToastOptions {
   message: string;
@@ -54,7 +56,7 @@ interface ToastProviderProps {
 }
 
 export function ToastProvider({ isScreenReaderEnabled = false, children }: ToastProviderProps) {
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<ToastOptions | null>(null);
   const pendingOnExpire = useRef<ToastOptions['onExpire']>(undefined);
@@ -100,7 +102,11 @@ export function ToastProvider({ isScreenReaderEnabled = false, children }: Toast
                 { backgroundColor: colors.surfaceRaised, borderColor: colors.track },
               ]}
             >
-              <Text variant="secondary" font="semibold" style={styles.message}>
+              <Text
+                variant="secondary"
+                font="semibold"
+                style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}
+              >
                 {toast.message}
               </Text>
               {toast.action && (
@@ -134,6 +140,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     boxShadow: '0 6px 20px #00000033',
   },
-  // The action moves below a message that would be narrower than the basis.
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 140, marginVertical: 14 },
+  message: { flexGrow: 1, flexShrink: 1, minWidth: 0, marginVertical: 14 },
 });

@@ -17,7 +17,7 @@ export function ToolTile({ tool, label, badge, style, ...props }: ToolTileProps)
     <Touchable style={[styles.tile, style]} {...props}>
       <View>
         <ToolIcon tool={tool} size={60} />
-        {badge ? <Badge label={badge} style={styles.badge} /> : null}
+        {badge ? <Badge label={badge} isOnIcon style={styles.badge} /> : null}
       </View>
       <Text variant="caption" font="semibold" isCentered style={styles.label}>
         {label}

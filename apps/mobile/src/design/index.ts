@@ -55,4 +55,4 @@ export { useAnnouncement } from './useAnnouncement';
 export { useFontsLoaded } from './useFontsLoaded';
 export { Waveform } from './Waveform';
 export { ZoomableView } from './ZoomableView';
-export { useHasLargeText, useIsCompact } from './windowWidth';
+export { useHasLargeText, useIsCompact, useIsShort } from './windowSize';

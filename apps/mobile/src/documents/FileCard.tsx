@@ -13,6 +13,7 @@ import {
   TintedIcon,
   ToolIcon,
   Touchable,
+  useHasLargeText,
 } from '../design';
 
 interface FileCardProps {
@@ -42,12 +43,14 @@ export function FileCard({
   testID,
 }: FileCardProps) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
+  const icon = errorMessage ? <TintedIcon icon={FileX} color="danger" /> : <ToolIcon tool="pdf" />;
   const Summary = onPress ? Touchable : View;
   return (
     <Card testID={testID} style={styles.card}>
       <View style={styles.row}>
         <Summary testID={`${testID}-summary`} style={styles.summary} onPress={onPress}>
-          {errorMessage ? <TintedIcon icon={FileX} color="danger" /> : <ToolIcon tool="pdf" />}
+          {!hasLargeText && icon}
           <View style={styles.texts}>
             <Text font="semibold" numberOfLines={2} hasOwnDirection>
               {fileName}

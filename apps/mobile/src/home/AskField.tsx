@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, IconButton, Input, radii, spacing, useIsCompact, useTheme } from '../design';
+import { Icon, IconButton, Input, spacing, Text, useIsCompact, useTheme } from '../design';
 import { selectIsOffline, useAppSelector } from '../state';
 
 interface AskFieldProps {
@@ -36,18 +36,23 @@ export function AskField({ onSubmit, onDictate }: AskFieldProps) {
       ]}
     >
       {!isCompact && <Icon icon={Sparkles} color="accent" />}
-      <Input
-        testID="ask-input"
-        aria-label={t('home.ask')}
-        placeholder={t('home.ask')}
-        value={text}
-        enterKeyHint="send"
-        style={styles.input}
-        onChangeText={setText}
-        onSubmitEditing={handleSubmit}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
-      />
+      <View style={styles.inputBox}>
+        {/* Unlike a placeholder, this text wraps. */}
+        <Text aria-hidden color="textMuted" style={text !== '' && styles.invisible}>
+          {t('home.ask')}
+        </Text>
+        <Input
+          testID="ask-input"
+          aria-label={t('home.ask')}
+          value={text}
+          enterKeyHint="send"
+          style={StyleSheet.absoluteFill}
+          onChangeText={setText}
+          onSubmitEditing={handleSubmit}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+        />
+      </View>
       {question === '' ? (
         <IconButton
           testID="ask-dictate"
@@ -81,7 +86,8 @@ const styles = StyleSheet.create({
     paddingStart: spacing.lg,
     paddingEnd: spacing.xs,
     borderWidth: 1,
-    borderRadius: radii.full,
+    borderRadius: 25,
   },
-  input: { flex: 1, minHeight: 48 },
+  inputBox: { flex: 1, justifyContent: 'center', minHeight: 48, paddingVertical: spacing.xs },
+  invisible: { opacity: 0 },
 });

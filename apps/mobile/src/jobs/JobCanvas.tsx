@@ -47,7 +47,7 @@ export function JobCanvas({ job }: { job: Job }) {
           <Spinner color="text" />
         ) : (
           <>
-            <Text variant="title" isTabular maxFontSizeMultiplier={1.3}>
+            <Text variant="title" isTabular>
               {formatPercent(job.progress)}
             </Text>
             <ProgressBar

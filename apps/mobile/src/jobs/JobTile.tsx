@@ -25,13 +25,7 @@ export function JobTile({ job }: { job: Job }) {
     >
       <Glow color={tool} x={0.2} y={0.1} radiusX={0.9} radiusY={0.9} />
       <Spinner color={tool} />
-      <Text
-        maxFontSizeMultiplier={1.2}
-        variant="caption"
-        color="textSecondary"
-        isTabular
-        isCentered
-      >
+      <Text variant="caption" color="textSecondary" isTabular isCentered>
         {joinDetails(job.progress !== null && formatPercent(job.progress), elapsedTime)}
       </Text>
     </Touchable>

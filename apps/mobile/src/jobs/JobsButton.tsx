@@ -38,7 +38,7 @@ export function JobsButton({ openMode }: { openMode?: OpenMode }) {
       />
       {activeJobCount > 0 && (
         <View aria-hidden style={styles.badge}>
-          <Badge label={formatNumber(activeJobCount)} />
+          <Badge label={formatNumber(activeJobCount)} isOnIcon />
         </View>
       )}
       <JobsSheet

@@ -9,7 +9,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon, spacing, Text, Touchable, useTheme } from '../design';
 import type { TabParamList } from './types';
@@ -22,9 +22,16 @@ const TABS = {
   Settings: { icon: Settings, labelKey: 'tabs.settings' },
 } as const;
 
+/** Like the system's tab bars, this one hardly grows; on iOS a long press shows a large label. */
+const MAX_LABEL_SCALE = 1.3;
+/** The narrowest window that fits five labels at their normal size. */
+const MIN_BAR_WIDTH = 300;
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { width } = useWindowDimensions();
+  const maxLabelScale = Math.max(1, Math.min(MAX_LABEL_SCALE, width / MIN_BAR_WIDTH));
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
 
   function handleTabPress(route: { key: string; name: string }): void {
@@ -56,6 +63,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             testID={`tab-${route.name}`}
             role="tab"
             aria-label={t(labelKey)}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={t(labelKey)}
             aria-selected={isSelected}
             style={styles.tab}
             onPress={() => handleTabPress(route)}
@@ -67,7 +76,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               color={color}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={maxLabelScale}
               style={styles.label}
             >
               {t(labelKey)}

@@ -23,18 +23,21 @@ export function CharacterDetailScreen({ navigation, route }: RootScreenProps<'Ch
 
   return (
     <Screen testID="character-detail-screen" backdrop={<Glow color="chat" y={0.18} />}>
-      <Header title={t('characters.detailTitle')} onBack={navigation.goBack}>
-        {character?.isBuiltIn === false && (
-          <Button
-            testID="character-edit"
-            size="small"
-            variant="tonal"
-            icon={Pencil}
-            label={t('common.edit')}
-            onPress={() => navigation.navigate('CharacterEditor', { characterId })}
-          />
-        )}
-      </Header>
+      <Header
+        title={t('characters.detailTitle')}
+        onBack={navigation.goBack}
+        action={
+          character?.isBuiltIn === false
+            ? {
+                testID: 'character-edit',
+                variant: 'tonal',
+                icon: Pencil,
+                label: t('common.edit'),
+                onPress: () => navigation.navigate('CharacterEditor', { characterId }),
+              }
+            : undefined
+        }
+      />
       {character ? (
         <>
           <CharacterProfile character={character} onSuggestionPress={openChat} />

@@ -8,7 +8,7 @@ import {
   useAvatarPicker,
   useCharacterEditor,
 } from '../characters';
-import { Button, FormScrollView, Header, Notice, Screen } from '../design';
+import { FormScrollView, Header, Notice, Screen } from '../design';
 import { DiscardChangesDialog } from '../navigation/DiscardChangesDialog';
 import type { RootScreenProps } from '../navigation/types';
 import { selectCharacterById, selectIsOffline, useAppSelector } from '../state';
@@ -34,16 +34,14 @@ export function CharacterEditorScreen({ navigation, route }: RootScreenProps<'Ch
       <Header
         title={characterId ? t('characters.editTitle') : t('characters.newTitle')}
         onBack={navigation.goBack}
-      >
-        <Button
-          testID="character-save"
-          size="small"
-          label={t('common.save')}
-          isLoading={editor.status === 'submitting'}
-          isDisabled={isOffline || avatarPicker.isBusy}
-          onPress={() => void editor.saveForm()}
-        />
-      </Header>
+        action={{
+          testID: 'character-save',
+          label: t('common.save'),
+          isLoading: editor.status === 'submitting',
+          isDisabled: isOffline || avatarPicker.isBusy,
+          onPress: () => void editor.saveForm(),
+        }}
+      />
       <FormScrollView>
         {editor.errorMessage && (
           <Notice testID="character-error" tone="danger" message={editor.errorMessage} />

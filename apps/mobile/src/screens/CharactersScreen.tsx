@@ -8,7 +8,7 @@ import {
   CharacterLibrary,
   selectOwnCharacters,
 } from '../characters';
-import { Button, EmptyState, Header, Screen, SegmentedControl, spacing } from '../design';
+import { EmptyState, Header, Screen, SegmentedControl, spacing } from '../design';
 import { SyncedListPlaceholder } from '../device';
 import type { RootScreenProps } from '../navigation/types';
 import { useAppSelector } from '../state';
@@ -39,15 +39,16 @@ export function CharactersScreen({ navigation, route }: RootScreenProps<'Charact
 
   return (
     <Screen testID="characters-screen">
-      <Header title={t('tools.characters')} onBack={navigation.goBack}>
-        <Button
-          testID="character-create"
-          size="small"
-          icon={Plus}
-          label={t('characters.create')}
-          onPress={openEditor}
-        />
-      </Header>
+      <Header
+        title={t('tools.characters')}
+        onBack={navigation.goBack}
+        action={{
+          testID: 'character-create',
+          icon: Plus,
+          label: t('characters.create'),
+          onPress: openEditor,
+        }}
+      />
       <View style={styles.tabs}>
         <SegmentedControl
           testID="characters-tab"

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, FormScrollView, Header, Screen, Text, TextField } from '../design';
+import { FormScrollView, Header, Screen, Text, TextField } from '../design';
 import { isTooLong, useErrorMessage } from '../i18n';
 import { DiscardChangesDialog } from '../navigation/DiscardChangesDialog';
 import type { RootScreenProps } from '../navigation/types';
@@ -48,16 +48,17 @@ export function PersonalInstructionsScreen({
 
   return (
     <Screen testID="instructions-screen">
-      <Header title={t('settings.instructions.title')} onBack={navigation.goBack}>
-        <Button
-          testID="instructions-save"
-          size="small"
-          label={t('common.save')}
-          isLoading={isPending}
-          isDisabled={!hasChanges || exceedsLimit || isOffline}
-          onPress={handleSave}
-        />
-      </Header>
+      <Header
+        title={t('settings.instructions.title')}
+        onBack={navigation.goBack}
+        action={{
+          testID: 'instructions-save',
+          label: t('common.save'),
+          isLoading: isPending,
+          isDisabled: !hasChanges || exceedsLimit || isOffline,
+          onPress: handleSave,
+        }}
+      />
       <FormScrollView>
         <Text color="textSecondary">{t('settings.instructions.description')}</Text>
         <TextField

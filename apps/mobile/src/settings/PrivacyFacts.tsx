@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { api } from '../api';
-import { spacing, Text, TintedIcon } from '../design';
+import { spacing, Text, TintedIcon, useHasLargeText } from '../design';
 
 const FACTS = [
   { name: 'sent', icon: Send },
@@ -16,13 +16,14 @@ const FACTS = [
 /** What happens to the user's content. The stores require that it names the AI recipients. */
 export function PrivacyFacts() {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const recipients = api.useGetConfigQuery().data?.aiRecipients;
 
   return (
     <View style={styles.facts}>
       {FACTS.map(({ name, icon }) => (
         <View key={name} style={styles.fact}>
-          <TintedIcon icon={icon} color="accent" size={40} />
+          {!hasLargeText && <TintedIcon icon={icon} color="accent" size={40} />}
           <View style={styles.texts}>
             <Text font="semibold">{t(`privacy.facts.${name}.title`)}</Text>
             <Text variant="secondary" color="textSecondary">

@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { hasErrorCode } from '../../api';
 import { IconButton, MIN_TOUCH_SIZE, Notice, spacing, Spinner, Text, Waveform } from '../../design';
@@ -12,13 +12,26 @@ import { useErrorMessage, useFormatters } from '../../i18n';
 import type { Dictation } from './useDictation';
 
 const LEVEL_COUNT = 40;
+/** With large text, the permission notice would push the composer off the screen. */
+const MAX_NOTICE_HEIGHT_FRACTION = 0.35;
 
 /** Explains why the last dictation did not start or gave no text. */
 export function DictationNotice({ dictation }: { dictation: Dictation }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const { recording, error, retry } = dictation;
-  if (recording.isPermissionRefused) return <PermissionNotice name="microphone" />;
+  const maxHeight = useWindowDimensions().height * MAX_NOTICE_HEIGHT_FRACTION;
+  if (recording.isPermissionRefused) {
+    return (
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        style={{ maxHeight }}
+      >
+        <PermissionNotice name="microphone" />
+      </ScrollView>
+    );
+  }
   if (recording.status === 'failed')
     return <Notice tone="danger" message={t('chat.microphoneUnavailable')} />;
   if (!error) return null;

@@ -2,7 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { AspectRatio } from '../../api';
-import { applyOpacity, radii, spacing, Text, Touchable, useTheme } from '../../design';
+import {
+  applyOpacity,
+  radii,
+  spacing,
+  Text,
+  Touchable,
+  useHasLargeText,
+  useTheme,
+} from '../../design';
 import { parseAspectRatio } from '../aspectRatios';
 import { OptionGroup } from './OptionGroup';
 
@@ -22,6 +30,7 @@ export function AspectRatioPicker<Option extends AspectRatio>({
 }: AspectRatioPickerProps<Option>) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const selectedStyle = {
     borderColor: colors.accent,
     backgroundColor: applyOpacity(colors.accent, 0.1),
@@ -39,7 +48,11 @@ export function AspectRatioPicker<Option extends AspectRatio>({
               testID={`shape-${option}`}
               role="radio"
               aria-checked={isSelected}
-              style={[styles.option, isSelected ? selectedStyle : { borderColor: colors.border }]}
+              style={[
+                styles.option,
+                hasLargeText && styles.wideOption,
+                isSelected ? selectedStyle : { borderColor: colors.border },
+              ]}
               onPress={() => onChange(option)}
             >
               <View style={styles.outlineBox}>
@@ -54,7 +67,7 @@ export function AspectRatioPicker<Option extends AspectRatio>({
                   ]}
                 />
               </View>
-              <Text variant="caption" font="semibold" color={color} maxFontSizeMultiplier={1.5}>
+              <Text variant="caption" font="semibold" color={color}>
                 {option}
               </Text>
             </Touchable>
@@ -66,7 +79,7 @@ export function AspectRatioPicker<Option extends AspectRatio>({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   option: {
     flex: 1,
     alignItems: 'center',
@@ -75,6 +88,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.control,
   },
+  wideOption: { minWidth: '30%' },
   outlineBox: { height: 30, justifyContent: 'center' },
   outline: { borderWidth: 2, borderRadius: 5 },
 });

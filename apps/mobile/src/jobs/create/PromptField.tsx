@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { MAX_PROMPT_CODE_POINTS } from '../../api';
-import { TextField } from '../../design';
+import { TextField, useIsShort } from '../../design';
 import { isTooLong } from '../../i18n';
 import {
   generationDraftChanged,
@@ -26,8 +27,17 @@ export function PromptField({ tool, label, isRequired, footer }: PromptFieldProp
   const prompt = useAppSelector(state => selectGenerationDrafts(state)[tool].prompt);
   const max = MAX_PROMPT_CODE_POINTS[tool];
   const emptyError = isRequired && prompt.trim() === '' ? t('create.promptRequired') : null;
+  const inputRef = useRef<TextInput>(null);
+
+  // Generate is at the end of a short window's form. The focus scrolls back to the error.
+  const shouldFocus = useIsShort() && emptyError !== null;
+  useEffect(() => {
+    if (shouldFocus) inputRef.current?.focus();
+  }, [shouldFocus]);
+
   return (
     <TextField
+      ref={inputRef}
       testID="create-prompt"
       label={label}
       placeholder={label}

@@ -4,19 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Job } from '../../api';
-import { GridCell, Skeleton, spacing } from '../../design';
+import { GridCell, Skeleton, spacing, useHasLargeText } from '../../design';
 import { SyncedListPlaceholder } from '../../device';
 import { syncNow, useAppDispatch, useAppSelector, useAsyncAction } from '../../state';
 import { ItemTile } from './ItemTile';
 import { LibraryEmptyState } from './LibraryEmptyState';
 import { selectLibraryEntries, type LibraryFilter } from './libraryEntries';
 
-const COLUMN_COUNT = 3;
 const CELL_PADDING = 3;
 const SKELETON_CELL_COUNT = 12;
 
-function GridSkeleton() {
+function GridSkeleton({ columnCount }: { columnCount: number }) {
   const { t } = useTranslation();
+  // Rounding up would wrap the last cell of a row.
+  const width = `${99.9 / columnCount}%` as const;
   return (
     <View
       testID="library-skeleton"
@@ -26,7 +27,7 @@ function GridSkeleton() {
       style={[styles.content, styles.skeleton]}
     >
       {Array.from({ length: SKELETON_CELL_COUNT }, (_, index) => (
-        <View key={index} style={[styles.cell, styles.skeletonCell]}>
+        <View key={index} style={[styles.cell, styles.skeletonCell, { width }]}>
           <Skeleton height="100%" />
         </View>
       ))}
@@ -43,10 +44,11 @@ export function LibraryGrid({ filter, renderJob }: LibraryGridProps) {
   const dispatch = useAppDispatch();
   const entries = useAppSelector(state => selectLibraryEntries(state, filter));
   const refresh = useAsyncAction();
+  const columnCount = useHasLargeText() ? 2 : 3;
 
   if (entries.length === 0) {
     return (
-      <SyncedListPlaceholder skeleton={<GridSkeleton />}>
+      <SyncedListPlaceholder skeleton={<GridSkeleton columnCount={columnCount} />}>
         <LibraryEmptyState filter={filter} />
       </SyncedListPlaceholder>
     );
@@ -57,7 +59,7 @@ export function LibraryGrid({ filter, renderJob }: LibraryGridProps) {
       key={filter}
       testID="library-grid"
       data={entries}
-      numColumns={COLUMN_COUNT}
+      numColumns={columnCount}
       CellRendererComponent={GridCell}
       keyExtractor={entry => `${entry.kind}/${entry.row.id}`}
       getItemType={entry => entry.kind}
@@ -79,5 +81,5 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.screen - CELL_PADDING, paddingVertical: spacing.sm },
   cell: { padding: CELL_PADDING },
   skeleton: { flexDirection: 'row', flexWrap: 'wrap' },
-  skeletonCell: { width: '33.3%', aspectRatio: 1 },
+  skeletonCell: { aspectRatio: 1 },
 });

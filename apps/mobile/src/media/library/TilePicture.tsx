@@ -1,7 +1,15 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
-import { applyOpacity, Icon, Text, toolIcons, useTheme, type ToolName } from '../../design';
+import {
+  applyOpacity,
+  Icon,
+  Text,
+  toolIcons,
+  useHasLargeText,
+  useTheme,
+  type ToolName,
+} from '../../design';
 import { MediaThumbnail } from '../../device';
 import { useFormatters } from '../../i18n';
 import { useServices } from '../../native';
@@ -9,6 +17,7 @@ import type { ItemEntry } from './libraryEntries';
 
 function TitleCard({ tool, title }: { tool: ToolName; title: string }) {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   return (
     <View
       style={[
@@ -18,13 +27,7 @@ function TitleCard({ tool, title }: { tool: ToolName; title: string }) {
       ]}
     >
       <Icon icon={toolIcons[tool]} size={18} color={tool} />
-      <Text
-        variant="caption"
-        font="semibold"
-        numberOfLines={2}
-        hasOwnDirection
-        maxFontSizeMultiplier={1.2}
-      >
+      <Text variant="caption" font="semibold" numberOfLines={hasLargeText ? 1 : 2} hasOwnDirection>
         {title}
       </Text>
     </View>

@@ -71,5 +71,11 @@ export function MediaActionBar({ item }: { item: ViewerItem }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'flex-start', gap: 0, paddingHorizontal: spacing.sm },
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    gap: 0,
+    paddingHorizontal: spacing.sm,
+  },
 });

@@ -4,7 +4,15 @@ import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { TranscriptSegment } from '../../api';
-import { applyOpacity, radii, spacing, Text, Touchable, useTheme } from '../../design';
+import {
+  applyOpacity,
+  radii,
+  spacing,
+  Text,
+  Touchable,
+  useHasLargeText,
+  useTheme,
+} from '../../design';
 import { useFormatters } from '../../i18n';
 import { detectTextDirection } from '../../markdown';
 
@@ -26,11 +34,16 @@ interface SegmentRowProps {
 
 function SegmentRow({ segment: { startSec, text }, isActive, onPress }: SegmentRowProps) {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { formatDuration } = useFormatters();
   return (
     <Touchable
       testID={isActive ? 'active-segment' : 'segment'}
-      style={[styles.row, isActive && { backgroundColor: applyOpacity(colors.transcribe, 0.12) }]}
+      style={[
+        styles.row,
+        hasLargeText && styles.stackedRow,
+        isActive && { backgroundColor: applyOpacity(colors.transcribe, 0.12) },
+      ]}
       onPress={onPress}
     >
       <Text variant="caption" font="bold" color="transcribe" isTabular style={styles.time}>
@@ -38,7 +51,10 @@ function SegmentRow({ segment: { startSec, text }, isActive, onPress }: SegmentR
       </Text>
       <Text
         color={isActive ? 'text' : 'textSecondary'}
-        style={[styles.text, { writingDirection: detectTextDirection(text) }]}
+        style={[
+          hasLargeText ? styles.fullWidth : styles.text,
+          { writingDirection: detectTextDirection(text) },
+        ]}
       >
         {text}
       </Text>
@@ -93,4 +109,6 @@ const styles = StyleSheet.create({
   },
   time: { minWidth: 40 },
   text: { flex: 1 },
+  stackedRow: { flexWrap: 'wrap', gap: 0 },
+  fullWidth: { width: '100%' },
 });

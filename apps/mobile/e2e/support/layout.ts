@@ -41,7 +41,10 @@ function listOverlaps(texts: TextMeasurement[]): string[] {
 
 function listTextDefects(measurement: TextMeasurement, language: string): string[] {
   const { text, overflow, isTruncated, brokenWords } = measurement;
-  const defects = brokenWords.map(word => `broken word: ${word} in ${quoteText(text)}`);
+  // The ellipsis of truncated text may be inside a word.
+  const defects = isTruncated
+    ? []
+    : brokenWords.map(word => `broken word: ${word} in ${quoteText(text)}`);
   if (overflow > TOLERANCE) defects.push(`text outside its container: ${quoteText(text)}`);
   if (isTruncated && isInterfaceText(text, language)) {
     defects.push(`truncated text: ${quoteText(text)}`);

@@ -124,9 +124,9 @@ export function measureLayout(): LayoutMeasurement {
       });
   }
 
-  /** An email address or a URL may be wider than any line. Masking keeps the offsets. */
-  function maskAddresses(text: string): string {
-    return text.replace(/\S*(@|:\/\/)\S*/g, address => ' '.repeat(address.length));
+  /** An email address, a URL or an identifier may be wider than any line. Masking keeps the offsets. */
+  function maskLongTokens(text: string): string {
+    return text.replace(/\S*(@|:\/\/|_)\S*/g, token => ' '.repeat(token.length));
   }
 
   function isWordBroken(node: Text, { 0: word, index }: RegExpExecArray): boolean {
@@ -142,8 +142,10 @@ export function measureLayout(): LayoutMeasurement {
     range.selectNodeContents(element);
     const content = range.getBoundingClientRect();
     const bounds = element.getBoundingClientRect();
-    const fontSize = parseFloat(getComputedStyle(element).fontSize);
-    return content.width > bounds.width + 0.5 || content.height > bounds.height + fontSize / 2;
+    const { fontSize, whiteSpace } = getComputedStyle(element);
+    return whiteSpace === 'nowrap'
+      ? content.width > bounds.width + 0.5
+      : content.height > bounds.height + parseFloat(fontSize) / 2;
   }
 
   function measureText(node: Text): TextMeasurement {
@@ -161,7 +163,7 @@ export function measureLayout(): LayoutMeasurement {
       visibleLines: listLines(node, 0, node.length).map(line => clipBox(line, parent)),
       isTruncated: Boolean(truncatingElement),
       overflow: Math.max(0, ...boxes.map(box => measureOverflow(box, parent))),
-      brokenWords: [...maskAddresses(node.data).matchAll(WORD_PATTERN)]
+      brokenWords: [...maskLongTokens(node.data).matchAll(WORD_PATTERN)]
         .filter(match => isWordBroken(node, match))
         .map(([word]) => word),
     };

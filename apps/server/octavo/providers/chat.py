@@ -6,7 +6,6 @@ from collections.abc import Generator, Iterator, Sequence
 from typing import Literal, TypedDict
 
 import requests
-from pydantic_core import from_json
 
 from octavo.providers.errors import ProviderError, ProviderRefusalError, is_refusal
 from octavo.providers.http import READ_SIZE_BYTES, convert_network_errors, send_request
@@ -124,11 +123,7 @@ class _StreamParser:
         if data == b"[DONE]":
             self.is_done = True
             return ""
-        try:
-            event = from_json(data)
-        except ValueError:
-            # The standard parser is slower, but accepts a lone surrogate.
-            event = json.loads(data.decode(errors="replace"))
+        event = json.loads(data.decode(errors="replace"))
         if event.get("error"):
             error_class = ProviderRefusalError if is_refusal(event) else ProviderError
             raise error_class("Chat stream reported an error")

@@ -20,12 +20,13 @@ function getCharacterCounts(row: TableRowNode): number[] {
 
 /** Flexbox has no shared column sizing, so widths are estimated from the length of the text. */
 export function estimateColumnWidths(table: TableNode, fontScale: number): number[] {
-  const rowCounts = table.rows.map(getCharacterCounts);
-  return table.alignments.map((_, columnIndex) => {
-    const characterCount = rowCounts.reduce(
-      (maxCount, counts) => Math.max(maxCount, counts[columnIndex] ?? 0),
-      MIN_COLUMN_CHARACTERS
-    );
+  const maxCounts = table.alignments.map(() => MIN_COLUMN_CHARACTERS);
+  for (const row of table.rows) {
+    getCharacterCounts(row).forEach((count, columnIndex) => {
+      if (count > (maxCounts[columnIndex] ?? 0)) maxCounts[columnIndex] = count;
+    });
+  }
+  return maxCounts.map(characterCount => {
     const textWidth = Math.min(characterCount, MAX_COLUMN_CHARACTERS) * CHARACTER_WIDTH;
     return textWidth * fontScale + 2 * spacing.md;
   });

@@ -13,5 +13,9 @@ export function areGroupPropsEqual(
   { nodes: previousNodes, ...previousProps }: { nodes: unknown[] },
   { nodes: nextNodes, ...nextProps }: { nodes: unknown[] }
 ): boolean {
-  return shallowEqual(previousNodes, nextNodes) && shallowEqual(previousProps, nextProps);
+  return (
+    previousNodes.length === nextNodes.length &&
+    previousNodes.every((node, index) => node === nextNodes[index]) &&
+    shallowEqual(previousProps, nextProps)
+  );
 }

@@ -33,7 +33,8 @@ export function BenefitsTable() {
   );
   // Large text puts the amounts on a line below their name.
   const rowStyle = [styles.row, hasLargeText && styles.stackedRow];
-  const cellStyle = hasLargeText ? styles.fill : styles.cell;
+  const freeStyle = hasLargeText ? styles.wideFill : styles.cell;
+  const proStyle = hasLargeText ? styles.fill : styles.cell;
 
   return (
     <Card style={styles.table}>
@@ -45,12 +46,12 @@ export function BenefitsTable() {
         >
           {t('billing.everyDay')}
         </Text>
-        <View style={cellStyle}>
+        <View style={freeStyle}>
           <Text variant="label" color="textMuted">
             {t('billing.free')}
           </Text>
         </View>
-        <View style={cellStyle}>
+        <View style={proStyle}>
           <Text variant="label" color="accent">
             {t('common.pro')}
           </Text>
@@ -65,12 +66,12 @@ export function BenefitsTable() {
           >
             {type === 'transcriptionMinute' ? t('billing.transcriptMinutes') : t(`quota.${type}`)}
           </Text>
-          <View style={cellStyle}>
+          <View style={freeStyle}>
             <Text variant="secondary" color="textMuted">
               {free > 0 ? formatNumber(free) : NOT_INCLUDED}
             </Text>
           </View>
-          <View style={cellStyle}>
+          <View style={proStyle}>
             <Text font="bold">{formatNumber(pro)}</Text>
           </View>
         </View>
@@ -85,5 +86,6 @@ const styles = StyleSheet.create({
   stackedRow: { flexWrap: 'wrap', rowGap: 0 },
   fullWidth: { width: '100%' },
   fill: { flex: 1, minWidth: 0 },
+  wideFill: { flex: 2, minWidth: 0 },
   cell: { minWidth: 38, alignItems: 'flex-end' },
 });

@@ -42,6 +42,6 @@ export function RecentSection({ isEmpty, onSeeAll, children }: RecentSectionProp
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', marginTop: -8 },
-  title: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginTop: -8 },
+  title: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, type ToolName, ToolTile } from '../design';
+import { spacing, ToolTile, useHasLargeText, type ToolName } from '../design';
 import { selectIsPro, useAppSelector } from '../state';
 import { useGridColumnCount } from './useGridColumnCount';
 
@@ -10,6 +10,8 @@ export function ToolGrid({ actions }: { actions: Partial<Record<ToolName, () => 
   const { t } = useTranslation();
   const isPro = useAppSelector(selectIsPro);
   const width = `${Math.floor(100 / useGridColumnCount())}%` as const;
+  // With large text, a tile whose label exceeds its column takes a row of its own.
+  const tileStyle = useHasLargeText() ? [styles.growingTile, { minWidth: width }] : { width };
 
   return (
     <View style={styles.grid}>
@@ -20,7 +22,7 @@ export function ToolGrid({ actions }: { actions: Partial<Record<ToolName, () => 
           tool={tool}
           label={t(`tools.${tool}`)}
           badge={tool === 'video' && !isPro ? t('common.pro') : undefined}
-          style={{ width }}
+          style={tileStyle}
           onPress={actions[tool]}
         />
       ))}
@@ -30,4 +32,5 @@ export function ToolGrid({ actions }: { actions: Partial<Record<ToolName, () => 
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 14, marginHorizontal: -spacing.xs },
+  growingTile: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -130,6 +130,6 @@ const styles = StyleSheet.create({
     paddingStart: spacing.xl,
     paddingEnd: spacing.lg,
   },
-  editLabel: { flex: 1 },
+  editLabel: { flex: 1, minWidth: 0 },
   hidden: { display: 'none' },
 });

@@ -16,10 +16,18 @@ interface PhotoImageProps extends Pick<
 /** Fills its parent with an uploaded photo. */
 export function PhotoImage({ photo, ...props }: PhotoImageProps) {
   const dispatch = useAppDispatch();
-  const [refreshedPhoto, setRefreshedPhoto] = useState<Photo | null>(null);
+  // Each response signs the URL anew. Keeping one until it fails avoids loading the photo again.
+  const [shownPhoto, setShownPhoto] = useState(photo);
+  if (shownPhoto.id !== photo.id) setShownPhoto(photo);
   const urlRefresh = useUrlRefresh(photo.id, () =>
-    dispatch(callApi(api.endpoints.getPhoto, photo.id)).then(setRefreshedPhoto)
+    dispatch(callApi(api.endpoints.getPhoto, photo.id)).then(setShownPhoto)
   );
-  const { remoteUrl } = refreshedPhoto?.id === photo.id ? refreshedPhoto : photo;
-  return <CachedImage url={remoteUrl} cacheKey={photo.id} urlRefresh={urlRefresh} {...props} />;
+  return (
+    <CachedImage
+      url={shownPhoto.remoteUrl}
+      cacheKey={photo.id}
+      urlRefresh={urlRefresh}
+      {...props}
+    />
+  );
 }

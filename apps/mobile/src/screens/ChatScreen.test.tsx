@@ -8,63 +8,15 @@ import {
 
 import {
   buildCharacter,
-  buildConversation,
   buildDocument,
   buildErrorResponse,
-  buildMessage,
-  buildTranscript,
   createTestStore,
-  getAnnouncements,
   renderScreen,
   runAccessibilityAction,
 } from '../../test';
-import {
-  buildAnswer,
-  buildDeltaEvent,
-  buildEndEvent,
-  buildMessagePage,
-  buildStartEvent,
-  openFakeChatStream,
-} from '../../test/fakeChatStream';
-import * as menuTrigger from '../chat/useMenuTrigger';
-import { readAloudToggled } from '../state';
+import { buildAnswer, buildMessagePage } from '../../test/fakeChatStream';
+import { createChatStore, MESSAGES_ROUTE, QUESTION, renderChat } from '../../test/renderChat';
 import { ChatScreen } from './ChatScreen';
-
-const MESSAGES_ROUTE = 'GET /conversations/conversation-1/messages';
-const SPEECH_ROUTE = 'POST /messages/answer-1/speech';
-const question = buildMessage();
-const streamingAnswer = buildAnswer({ status: 'streaming', content: '' });
-const finishedAnswer = buildAnswer({ revision: 2 });
-
-function createChatStore({ conversation, answer = buildAnswer(), ...data } = {}) {
-  const testStore = createTestStore({
-    data: {
-      characters: [buildCharacter()],
-      conversations: [buildConversation(conversation)],
-      ...data,
-    },
-  });
-  testStore.server.respond(MESSAGES_ROUTE, buildMessagePage([question, answer]));
-  return testStore;
-}
-
-async function renderChat(testStore = createChatStore()) {
-  const result = renderScreen(ChatScreen, {
-    testStore,
-    params: { conversationId: 'conversation-1' },
-  });
-  await screen.findByTestId('question');
-  return result;
-}
-
-async function renderStreamingChat(options) {
-  const testStore = createChatStore({ answer: streamingAnswer, ...options });
-  const stream = openFakeChatStream(testStore.services);
-  const result = await renderChat(testStore);
-  const write = (...events) => act(() => stream.write(...events));
-  await write(buildStartEvent(streamingAnswer, question));
-  return { ...result, write };
-}
 
 async function renderNewChat(params, data) {
   const testStore = createTestStore({
@@ -140,13 +92,13 @@ test('Retry loads a thread that failed to load', async () => {
   testStore.server.respond(
     MESSAGES_ROUTE,
     buildErrorResponse(500, 'internal_error'),
-    buildMessagePage([question])
+    buildMessagePage([QUESTION])
   );
   renderScreen(ChatScreen, { testStore, params: { conversationId: 'conversation-1' } });
 
   fireEvent.press(await screen.findByText('Retry'));
 
-  expect(await screen.findByTestId('question')).toHaveTextContent(question.content);
+  expect(await screen.findByTestId('question')).toHaveTextContent(QUESTION.content);
 });
 
 test('a long-press gives haptic feedback and can delete the message', async () => {
@@ -222,112 +174,4 @@ test('a stopped answer shows no unfinished Markdown', async () => {
   );
 
   expect(screen.getByText('Air scat')).toBeOnTheScreen();
-});
-
-describe('a streaming answer', () => {
-  test('is the only message that renders on an update', async () => {
-    const { write } = await renderStreamingChat();
-    // Every message calls this hook once per render.
-    const messageRender = jest.spyOn(menuTrigger, 'useMenuTrigger');
-
-    await write(buildDeltaEvent('Blue'));
-
-    expect(messageRender).toHaveBeenCalledTimes(1);
-    await write(buildEndEvent(finishedAnswer));
-  });
-
-  test('is announced once, when it has finished', async () => {
-    const { write } = await renderStreamingChat();
-
-    await write(buildDeltaEvent('Blue'), buildDeltaEvent(' light'), buildEndEvent(finishedAnswer));
-
-    expect(getAnnouncements()).toEqual([finishedAnswer.content]);
-  });
-
-  test('that fails has its error announced once', async () => {
-    const { write } = await renderStreamingChat();
-
-    await write(buildEndEvent({ ...finishedAnswer, status: 'failed', error: 'content_refused' }));
-
-    expect(getAnnouncements()).toEqual(["This request can't be generated"]);
-  });
-
-  test('is read aloud segment by segment when the chat has that switched on', async () => {
-    const { store, server, services, write } = await renderStreamingChat();
-    server.respond(SPEECH_ROUTE, ({ body }) => ({
-      url: `segment-${body.segmentIndex}`,
-      segmentCount: 2,
-    }));
-    act(() => store.dispatch(readAloudToggled('conversation-1')));
-
-    await write(buildEndEvent(finishedAnswer));
-    await waitFor(() => expect(services.audioPlayer.play).toHaveBeenCalled());
-    await act(async () => services.audioPlayer.play.mock.lastCall[1].onEnd());
-
-    expect(services.audioPlayer.play.mock.calls.map(([url]) => url)).toEqual([
-      'segment-0',
-      'segment-1',
-    ]);
-  });
-
-  test('shows the progress of a summary, then the sampling notice', async () => {
-    const { write } = await renderStreamingChat();
-
-    await write({ type: 'progress', completedCount: 2, totalCount: 8 });
-    expect(screen.getByText('Reading section 3 of 8')).toBeOnTheScreen();
-
-    await write(buildEndEvent({ ...finishedAnswer, isSampled: true }));
-    expect(screen.getByTestId('sampling-notice')).toBeOnTheScreen();
-  });
-});
-
-describe('citations', () => {
-  const documentChat = {
-    conversation: { kind: 'document', documentId: 'document-1' },
-    documents: [buildDocument()],
-  };
-
-  test('a page chip opens the passage, which leads to the page', async () => {
-    const sourceChunks = [{ page: 3, startSec: null, text: 'Membranes are lipids.' }];
-    const answer = buildAnswer({ content: 'Lipids. [p. 3]', citations: [3], sourceChunks });
-    const { getCurrentRoute } = await renderChat(createChatStore({ ...documentChat, answer }));
-
-    fireEvent.press(screen.getByRole('button', { name: 'Page 3' }));
-    expect(screen.getByTestId('passage-card')).toHaveTextContent(/Membranes are lipids/);
-    fireEvent.press(screen.getByText('Open page'));
-
-    expect(getCurrentRoute()).toMatchObject({
-      name: 'DocumentPage',
-      params: { documentId: 'document-1', page: 3 },
-    });
-  });
-
-  test('a page that the server did not confirm cannot be opened', async () => {
-    await renderChat(
-      createChatStore({ ...documentChat, answer: buildAnswer({ content: 'See [p. 9]' }) })
-    );
-
-    expect(screen.getByTestId('citation-chip')).toBeDisabled();
-  });
-
-  test('a time chip opens the transcript at that second', async () => {
-    const { getCurrentRoute } = await renderChat(
-      createChatStore({
-        conversation: { kind: 'transcript', transcriptId: 'transcript-1' },
-        transcripts: [buildTranscript()],
-        answer: buildAnswer({ content: 'Agreed. [12:04]', citations: [724] }),
-      })
-    );
-
-    fireEvent.press(screen.getByText('12:04'));
-
-    expect(getCurrentRoute()).toMatchObject({ name: 'Transcript', params: { startSec: 724 } });
-  });
-
-  test('a chat whose PDF was deleted can be read but not continued', async () => {
-    await renderChat(createChatStore({ ...documentChat, documents: [] }));
-
-    expect(screen.getByTestId('source-deleted')).toBeOnTheScreen();
-    expect(screen.queryByTestId('composer-input')).toBeNull();
-  });
 });
